@@ -1,0 +1,48 @@
+import { openSync, type Font } from 'fontkit';
+import type { FaceRole, Script, Sutra } from '@/lib/sutras';
+import { cutFont } from '../fonts/cutFont';
+
+const NOTO_SERIF = {
+  Hant: {
+    regular: '@expo-google-fonts/noto-serif-tc/400Regular/NotoSerifTC_400Regular.ttf',
+    bold: '@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf',
+  },
+  Hans: {
+    regular: '@expo-google-fonts/noto-serif-sc/400Regular/NotoSerifSC_400Regular.ttf',
+    bold: '@expo-google-fonts/noto-serif-sc/700Bold/NotoSerifSC_700Bold.ttf',
+  },
+};
+
+export interface CutTypeface {
+  borrowed: string;
+  faces: Record<FaceRole, Buffer>;
+}
+
+/** One script's faces, holding only what the texts use. */
+export async function cutTypeface(sutras: Sutra[], script: Script): Promise<CutTypeface> {
+  const own = NOTO_SERIF[script];
+  const other = NOTO_SERIF[script === 'Hant' ? 'Hans' : 'Hant'];
+  const text = sutras
+    .flatMap(({ body, pinyin }) => [body[script], ...Object.values(pinyin ?? {})])
+    .join('')
+    .replaceAll('\n', '');
+  const headings = sutras.flatMap(({ body, blocks }) =>
+    blocks
+      .filter(({ kind }) => kind === 'title' || kind === 'heading')
+      .map(({ start, end }) => body[script].slice(start, end)),
+  );
+  const font = openSync(require.resolve(own.regular)) as Font;
+  const borrowed = [...new Set(text)]
+    .filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)!))
+    .join('');
+
+  return {
+    borrowed,
+    faces: {
+      body: await cutFont(own.regular, text),
+      bold: await cutFont(own.bold, headings.join('')),
+      // A font with no glyph is invalid, and the space is in every one.
+      spare: await cutFont(other.regular, ` ${borrowed}`),
+    },
+  };
+}
