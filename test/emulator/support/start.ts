@@ -1,0 +1,5 @@
+import { startTestBackend } from './backend';
+
+export default async function start() {
+  globalThis.backend = await startTestBackend();
+}
