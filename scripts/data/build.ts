@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+import { writeIfChanged } from '../writeIfChanged';
+import { dayActivitiesSource, daySpiritsSource } from './almanacTables';
+import { lunarYearsSource, solarTermsSource } from './calendarTables';
+
+const FOLDER = 'src/data/generated';
+const HEADER =
+  '// Written by scripts/data/build.ts (npm run data) from tyme4ts; see tyme4ts.LICENSE.\n\n';
+
+const SOURCES = {
+  lunarYears: lunarYearsSource,
+  solarTerms: solarTermsSource,
+  dayActivities: dayActivitiesSource,
+  daySpirits: daySpiritsSource,
+};
+
+for (const [name, source] of Object.entries(SOURCES)) {
+  writeIfChanged(`${FOLDER}/${name}.ts`, HEADER + source());
+}
+writeIfChanged(`${FOLDER}/tyme4ts.LICENSE`, readFileSync('node_modules/tyme4ts/LICENSE'));
