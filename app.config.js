@@ -1,0 +1,63 @@
+const { PALETTES } = require('tsx/cjs/api').require('./src/constants/tokens.ts', __filename);
+const { version } = require('./package.json');
+
+const APP_ID = 'app.sinan.almanac';
+const { SINAN_FIREBASE_CONFIG, SINAN_SENTRY_DSN } = process.env;
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Sinan',
+  slug: 'sinan',
+  scheme: 'sinan',
+  version,
+  platforms: ['android', 'ios', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  locales: {
+    en: './src/locales/en/native.json',
+    'zh-Hant': './src/locales/zh-Hant/native.json',
+    'zh-Hans': './src/locales/zh-Hans/native.json',
+  },
+  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: {
+    package: APP_ID,
+    // Birth data stays out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      backgroundImage: './assets/icons/adaptive-background.png',
+    },
+    permissions: ['SCHEDULE_EXACT_ALARM', 'HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'ACTIVITY_RECOGNITION',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { name: '司南黃曆 Sinan', output: 'single', favicon: './assets/icons/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash.png',
+        imageWidth: 180,
+        backgroundColor: PALETTES.paper.canvas,
+        dark: { backgroundColor: PALETTES.night.canvas },
+      },
+    ],
+    // The plugin uploads source maps, and fails a build that has no Sentry project.
+    ...(SINAN_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
+  ],
+  extra: {
+    sentryDsn: SINAN_SENTRY_DSN,
+    firebase: SINAN_FIREBASE_CONFIG ? JSON.parse(SINAN_FIREBASE_CONFIG) : undefined,
+  },
+};

@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const root = path.dirname(__dirname);
+
+module.exports = withNativeWind(
+  { ...getDefaultConfig(__dirname), watchFolders: [root] },
+  { input: path.join(root, 'src/global.css') },
+);

@@ -1,0 +1,47 @@
+import { useRef, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Tap, Text, type Choice } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
+
+const ROWS_IN_VIEW = 6.5;
+
+/** Every year, or month, at once, opened at the chosen one. */
+export function NumberGrid({
+  columns,
+  ...choice
+}: Choice<number> & { columns: number }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const rowHeight = Math.round(24 + 24 * useLayout().scale);
+  const row = Math.floor(choice.options.findIndex(({ value }) => value === choice.value) / columns);
+  return (
+    <ScrollView
+      ref={scroller}
+      nestedScrollEnabled
+      role="radiogroup"
+      aria-label={choice.label}
+      style={{ maxHeight: rowHeight * ROWS_IN_VIEW }}
+      contentContainerClassName="flex-row flex-wrap"
+      onContentSizeChange={() =>
+        scroller.current?.scrollTo({ y: Math.max(0, row - 3) * rowHeight, animated: false })
+      }
+    >
+      {choice.options.map(({ value, label }) => {
+        const on = value === choice.value;
+        return (
+          <Tap
+            key={value}
+            role="radio"
+            aria-checked={on}
+            onPress={() => choice.onChange(value)}
+            className={`items-center justify-center rounded-cell ${on ? 'bg-accent' : 'bg-transparent'}`}
+            style={{ width: `${100 / columns - 0.01}%`, height: rowHeight }}
+          >
+            <Text bold={on} tone={on ? 'onAccent' : 'text'}>
+              {label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </ScrollView>
+  );
+}

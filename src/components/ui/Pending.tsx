@@ -1,0 +1,38 @@
+import type { ComponentType, ReactElement } from 'react';
+import { lazy, useLazy } from '@/hooks/useLazy';
+import { useMessages } from '@/hooks/useMessages';
+import { commonMessages } from '@/locales/common';
+import { Banner } from './Banner';
+import { Screen } from './Screen';
+import { Skeleton } from './Skeleton';
+
+/** Stands in for what `useLazy` has not delivered: a skeleton, or the failure and a retry. */
+export function Pending({ failed, load }: { failed: boolean; load: () => void }): ReactElement {
+  const t = useMessages(commonMessages);
+  if (!failed) return <Skeleton />;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      title={t('loadFailed.title')}
+      body={t('loadFailed.body')}
+      action={{ label: t('retry'), onPress: load }}
+    />
+  );
+}
+
+/** A screen whose code and texts stay out of the start-up script. */
+export function lazyScreen<Props extends object>(
+  fetchScreen: () => Promise<ComponentType<Props>>,
+  { tab = false } = {},
+): ComponentType<Props> {
+  const source = lazy(fetchScreen);
+  return function LazyScreen(props: Props): ReactElement {
+    const { value: Loaded, ...pending } = useLazy(source);
+    if (Loaded) return <Loaded {...props} />;
+    return (
+      <Screen title={null} tab={tab}>
+        <Pending {...pending} />
+      </Screen>
+    );
+  };
+}

@@ -1,0 +1,65 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface Choice<Value> {
+  /** Names the whole choice. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value extends string>(choice: Choice<Value>): ReactElement {
+  const track = useRef<ScrollView>(null);
+  const [overflow, setOverflow] = useState({ content: 0, frame: 0 });
+  const position = choice.options.findIndex((option) => option.value === choice.value);
+  const progress = position / (choice.options.length - 1);
+
+  // When the labels do not fit, the chosen one is kept in view.
+  useEffect(() => {
+    const hidden = overflow.content - overflow.frame;
+    if (hidden > 0) track.current?.scrollTo({ x: hidden * progress });
+  }, [overflow, progress]);
+
+  return (
+    <View className="overflow-hidden rounded-full bg-well">
+      <ScrollView
+        ref={track}
+        horizontal
+        role="radiogroup"
+        aria-label={choice.label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow p-0.5"
+        onContentSizeChange={(content) => setOverflow((sizes) => ({ ...sizes, content }))}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setOverflow((sizes) => ({ ...sizes, frame: layout.width }))
+        }
+      >
+        {choice.options.map(({ value, label }, index) => {
+          const on = index === position;
+          return (
+            <Tap
+              key={value}
+              role="radio"
+              aria-checked={on}
+              onPress={() => choice.onChange(value)}
+              className={`min-h-touch min-w-touch grow items-center justify-center rounded-full px-3 ${on ? 'bg-accent' : 'bg-transparent'}`}
+            >
+              <Text variant="secondary" bold={on} tone={on ? 'onAccent' : 'soft'}>
+                {label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { loadFonts } from '@/services/fonts';
+import { hideSplash } from '@/services/splash';
+import { followClock } from '@/stores/clock';
+import { settingsStore } from '@/stores/settings';
+import { weatherStore } from '@/stores/weather';
+import { LanguageProvider } from './LanguageProvider';
+import { LookProvider } from './LookProvider';
+
+/** Holds the splash until the first screen can be drawn once, in the right language and theme. */
+export function AppProviders({ children }: PropsWithChildren): ReactElement | null {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => followClock(), []);
+
+  useEffect(() => {
+    void Promise.allSettled([settingsStore.load(), weatherStore.load(), loadFonts()]).then(() =>
+      setReady(true),
+    );
+  }, []);
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <LanguageProvider>
+        <LookProvider>{children}</LookProvider>
+      </LanguageProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,39 @@
+import { getCalendars } from 'expo-localization';
+import { DateTime } from 'luxon';
+import { AppState } from 'react-native';
+import type { WallClock } from '@/lib/calendar';
+
+export interface ClockReading {
+  now: WallClock;
+  /** A zone that luxon accepts. */
+  zone: string;
+}
+
+const CHECK_EVERY_MS = 1000;
+
+export function readClock(): ClockReading {
+  // The system is asked each time, since a JavaScript engine may keep the zone it started in.
+  const named = getCalendars()[0].timeZone ?? 'system';
+  const zone = DateTime.now().setZone(named).isValid ? named : 'system';
+  const time = DateTime.now().setZone(zone) as DateTime<true>;
+  return { now: time.toISO().slice(0, 16), zone };
+}
+
+export function onResume(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** No platform tells JavaScript that the clock was set, so it is read each second. */
+export function watchClock(listener: (reading: ClockReading) => void): () => void {
+  const report = (): void => listener(readClock());
+  const timer = setInterval(report, CHECK_EVERY_MS);
+  const stopResume = onResume(report);
+  report();
+  return () => {
+    clearInterval(timer);
+    stopResume();
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone runs one copy of the app, so nothing else writes its records. */
+export function onWrittenElsewhere(_name: string, _listener: () => void): void {}

@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import './global.css';
+import { registerRootComponent } from 'expo';
+import type { Services } from '@/providers/ServicesProvider';
+import { startCrashReports } from '@/services/crashReports';
+import { holdSplash } from '@/services/splash';
+import { Root } from './Root';
+
+export function startApp(services: Partial<Services>): void {
+  startCrashReports();
+  void holdSplash();
+  registerRootComponent(() => <Root services={services} />);
+}

@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions, PHONE } from '../../scripts/browser/chromium';
+
+const NEEDS_DEV_ENTRY = /(board|devEntry)[^/]*\.spec\.ts$/;
+const { SINAN_URL, SINAN_RELEASE_URL, SINAN_DEV_URL } = process.env;
+
+export default defineConfig({
+  globalSetup: SINAN_URL ? undefined : './serveBuilds.ts',
+  outputDir: '../../test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: PHONE,
+    locale: 'zh-TW',
+    timezoneId: 'Asia/Taipei',
+    actionTimeout: 30_000,
+  },
+  projects: [
+    {
+      name: 'release',
+      testIgnore: NEEDS_DEV_ENTRY,
+      use: { baseURL: SINAN_URL ?? SINAN_RELEASE_URL },
+    },
+    {
+      name: 'dev',
+      testMatch: NEEDS_DEV_ENTRY,
+      workers: 1,
+      use: { baseURL: SINAN_URL ?? SINAN_DEV_URL },
+    },
+  ],
+});
