@@ -2,4 +2,4 @@ export * from './documents';
 export * from './errors';
 export * from './inputs';
 export * from './limits';
-export { initialOf, mailboxOf } from './text';
+export { initialOf, mailboxOf, shortened } from './text';

@@ -44,3 +44,8 @@ export function initialOf(nickname: string): string {
   const [initial = ''] = nickname.replace(/^[阿小老](?=\p{L})/u, '').match(VISIBLE) ?? [];
   return initial.toUpperCase();
 }
+
+export function shortened(text: string, most: number): string {
+  const characters = Array.from(text);
+  return characters.length > most ? `${characters.slice(0, most - 1).join('')}…` : text;
+}

@@ -1,0 +1,3 @@
+import { boardScreen } from '@/components/board/boardScreen';
+
+export default boardScreen((screens) => screens.ReviewScreen);

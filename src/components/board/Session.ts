@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useMemberRefresh } from '@/hooks/board/useAccount';
+import { blockedStore } from '@/stores/board/blocked';
+import { draftsStore } from '@/stores/board/drafts';
+import { lastPageStore } from '@/stores/board/lastPage';
+import { memberStore } from '@/stores/board/member';
+
+/** Read before the first paint, so that no draft starts blank and no blocked post flashes by. */
+export async function loadSaved(): Promise<void> {
+  const stores = [memberStore, lastPageStore, draftsStore, blockedStore];
+  await Promise.all(stores.map((store) => store.load()));
+}
+
+export function Session({ children }: PropsWithChildren): ReactNode {
+  useMemberRefresh();
+  return children;
+}
