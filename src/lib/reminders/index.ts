@@ -1,0 +1,5 @@
+export * from './fastDays';
+export * from './instant';
+export * from './occasions';
+export * from './plan';
+export * from './settings';
