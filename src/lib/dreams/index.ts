@@ -1,0 +1,3 @@
+export { browseDreams, DREAM_CATEGORIES } from './entries';
+export type { DreamCategory, DreamEntry, Omen } from './entries';
+export { MAX_QUERY_LENGTH, searchDreams } from './search';

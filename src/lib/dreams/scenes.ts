@@ -1,0 +1,56 @@
+import type { Dream } from './entries';
+import type { Term } from './lexicon';
+import { isOutcome, type Mention, namingTerm, sensesOf } from './mentions';
+import { FILLERS, FULL_STOP } from './units';
+
+/** Two mentions in one sentence that name an entry between them: 蛇 and 咬. */
+interface Scene {
+  dream: Dream;
+  halves: [Mention, Mention];
+  /** How many units lie between the two, fillers aside. */
+  gap: number;
+  /** How far the typed words are from the entry's own: 媽媽 is one step from 親人. */
+  steps: number;
+}
+
+/** An outcome belongs to the nearest thing: in 媽媽的狗死了 it is the dog that dies. */
+function withoutStrayOutcomes(scenes: Scene[]): Scene[] {
+  const outcomeOf = ({ halves }: Scene): Mention | undefined =>
+    halves.find((half, side) => isOutcome(half) && namingTerm(halves[1 - side]));
+
+  const shortestGaps = new Map<Mention, number>();
+  for (const scene of scenes) {
+    const outcome = outcomeOf(scene);
+    if (outcome)
+      shortestGaps.set(outcome, Math.min(scene.gap, shortestGaps.get(outcome) ?? Infinity));
+  }
+  return scenes.filter((scene) => {
+    const outcome = outcomeOf(scene);
+    return !outcome || scene.gap === shortestGaps.get(outcome);
+  });
+}
+
+export function findScenes(mentions: Mention[], units: string[]): Scene[] {
+  const scenes: Scene[] = [];
+  const latest = new Map<Term, { mention: Mention; steps: number }>();
+
+  for (const mention of mentions) {
+    const senses = sensesOf(mention);
+    for (const [sense, steps] of senses) {
+      for (const { partner, dream } of sense.pairs) {
+        const earlier = latest.get(partner);
+        if (!earlier) continue;
+        const between = units.slice(earlier.mention.end, mention.start);
+        if (between.includes(FULL_STOP)) continue;
+        scenes.push({
+          dream,
+          halves: [earlier.mention, mention],
+          gap: between.filter((unit) => !FILLERS.has(unit)).length,
+          steps: steps + earlier.steps,
+        });
+      }
+    }
+    for (const [sense, steps] of senses) latest.set(sense, { mention, steps });
+  }
+  return withoutStrayOutcomes(scenes);
+}

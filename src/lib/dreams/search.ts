@@ -1,0 +1,57 @@
+import { InputError } from '@/lib/errors';
+import type { Language } from '@/lib/language';
+import { ALL_DREAMS, type Dream, type DreamEntry, entryIn } from './entries';
+import { buildLexicon } from './lexicon';
+import { findMentions, isOutcome, type Mention, sensesOf } from './mentions';
+import { rankDreams } from './rank';
+import { toUnits } from './units';
+
+export const MAX_QUERY_LENGTH = 500;
+const MAX_RESULTS = 20;
+
+const LEXICON = buildLexicon(ALL_DREAMS);
+const PREAMBLE = new Set(toUnits('我昨晚夢見到了。I dream dreamt dreamed of about a'));
+
+/** The scenes that a word takes part in: 蛇 leads on to 被蛇咬. */
+function scenesWith(mention: Mention): Dream[] {
+  return [...sensesOf(mention).keys()].flatMap(({ pairs }) => pairs.map(({ dream }) => dream));
+}
+
+/** The entries with a wording that holds the fragment: the shortest first, keywords among equals. */
+function dreamsWordedWith(fragment: string): Dream[] {
+  return [...LEXICON.terms.values()]
+    .filter(({ key }) => key.includes(fragment))
+    .sort((a, b) => a.key.length - b.key.length || Number(b.isKeyword) - Number(a.isKeyword))
+    .flatMap(({ dream }) => dream ?? []);
+}
+
+function findDreams(units: string[]): Dream[] {
+  const mentions = findMentions(LEXICON, units);
+  const ranked = rankDreams(mentions, units);
+  if (ranked.length > 1) return ranked;
+
+  const onlyWord = mentions.find(({ start, end }) =>
+    units.every((unit, at) => (at >= start && at < end) || PREAMBLE.has(unit)),
+  );
+  const scenes = onlyWord && !isOutcome(onlyWord) ? scenesWith(onlyWord) : [];
+  if (ranked.length > 0) return [...ranked, ...scenes];
+
+  // What means too many things in a sentence (信, "rose") is plain enough when typed alone.
+  const subject = units.filter((unit) => !PREAMBLE.has(unit)).join(' ');
+  if (!/[a-z]{2}|[\u3400-\u9fff]/.test(subject)) return [];
+  const related = [...dreamsWordedWith(` ${subject} `), ...scenes];
+  return related.length > 0 ? related : dreamsWordedWith(` ${subject}`);
+}
+
+/**
+ * The entries for a word or a whole dream, best first, worded in `language`. The query may be
+ * in either Chinese script or in English.
+ */
+export function searchDreams(query: string, language: Language = 'zh-Hant'): DreamEntry[] {
+  // No character takes more than two code units, so a huge paste is never walked through.
+  if ([...query.slice(0, 2 * MAX_QUERY_LENGTH + 1)].length > MAX_QUERY_LENGTH) {
+    throw new InputError('too-long');
+  }
+  const dreams = [...new Set(findDreams(toUnits(query)))];
+  return dreams.slice(0, MAX_RESULTS).map((dream) => entryIn(dream, language));
+}
