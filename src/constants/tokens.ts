@@ -82,6 +82,20 @@ export const DIAL = {
   spoonHollow: '#2C3350',
 } as const;
 
+/** The five elements' colours, the same in both themes. */
+export const SWATCHES = {
+  green: '#4C9A57',
+  teal: '#2A9491',
+  red: '#C8452F',
+  purple: '#82499E',
+  yellow: '#E0B341',
+  brown: '#96622B',
+  white: '#FAF7F0',
+  gold: '#C9A050',
+  black: '#16161A',
+  blue: '#3568B8',
+} as const;
+
 export const TYPE = {
   numeral: { size: 80, line: 84, face: 'numeral' },
   hero: { size: 40, line: 54, face: 'serif' },

@@ -1,7 +1,14 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { dayRecord, dayRecordAt, type DayRecord } from '@/lib/almanac';
-import { wallClockParts, type IsoDate, type WallClock } from '@/lib/calendar';
+import { dayRecord, dayRecordAt, pillarDayOf, type DayRecord } from '@/lib/almanac';
+import {
+  hourBranchAt,
+  isSupported,
+  wallClockParts,
+  type Branch,
+  type IsoDate,
+  type WallClock,
+} from '@/lib/calendar';
 import { clockStore } from '@/stores/clock';
 
 /** Renders again each minute; prefer the coarser hooks below. */
@@ -23,4 +30,12 @@ export function useToday(): IsoDate {
 export function useDayRecord(picked?: IsoDate): DayRecord {
   const hour = useThisHour();
   return useMemo(() => (picked ? dayRecord(picked) : dayRecordAt(hour)), [picked, hour]);
+}
+
+/** The double hour that it is now, if now lies within that record's twelve. */
+export function useCurrentHour(record: DayRecord): Branch | undefined {
+  const clock = useThisHour();
+  const { date, hour } = wallClockParts(clock);
+  const within = isSupported(date) && pillarDayOf(dayRecordAt(clock)) === pillarDayOf(record);
+  return within ? hourBranchAt(hour) : undefined;
 }

@@ -3,10 +3,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { loadFonts } from '@/services/fonts';
 import { hideSplash } from '@/services/splash';
 import { followClock } from '@/stores/clock';
+import { profilesStore } from '@/stores/profiles';
+import { remindersStore } from '@/stores/reminders';
 import { settingsStore } from '@/stores/settings';
 import { weatherStore } from '@/stores/weather';
 import { LanguageProvider } from './LanguageProvider';
 import { LookProvider } from './LookProvider';
+
+const SHOWN_ON_TODAY = [settingsStore, weatherStore, remindersStore, profilesStore];
 
 /** Holds the splash until the first screen can be drawn once, in the right language and theme. */
 export function AppProviders({ children }: PropsWithChildren): ReactElement | null {
@@ -15,8 +19,8 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement | nu
   useEffect(() => followClock(), []);
 
   useEffect(() => {
-    void Promise.allSettled([settingsStore.load(), weatherStore.load(), loadFonts()]).then(() =>
-      setReady(true),
+    void Promise.allSettled([loadFonts(), ...SHOWN_ON_TODAY.map((store) => store.load())]).then(
+      () => setReady(true),
     );
   }, []);
 

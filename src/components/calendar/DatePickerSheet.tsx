@@ -10,6 +10,7 @@ import {
   FIRST_YEAR,
   isSupported,
   LAST_YEAR,
+  nearestSupported,
   parseTypedDate,
   solarParts,
   type IsoDate,
@@ -65,7 +66,8 @@ function TypedDate({ onDate }: { onDate: (date: IsoDate) => void }): ReactElemen
 export function DatePickerSheet(
   props: DateChoice & { title?: string; onClose: () => void },
 ): ReactElement {
-  const { date, onChange, onClose } = props;
+  const { onChange, onClose } = props;
+  const date = nearestSupported(props.date);
   const t = useMessages(calendarMessages);
   const w = useWording();
   const today = useToday();

@@ -108,3 +108,15 @@ export function RadioRow({
     </Tap>
   );
 }
+
+/** A row that is read, not tapped: a name and a few sentences on it. */
+export function Definition({ name, meaning }: { name: string; meaning: string }): ReactElement {
+  return (
+    <View className="px-4 py-2.5">
+      <Text bold>{name}</Text>
+      <Text variant="secondary" tone="soft">
+        {meaning}
+      </Text>
+    </View>
+  );
+}

@@ -20,6 +20,7 @@ interface Props extends Pick<TypeChoice, 'face'> {
   tab?: boolean;
   /** The faint dial in the corner; on by default for a tab's root. */
   dial?: boolean;
+  titleSize?: TypeChoice['variant'];
   actions?: ReactNode;
   /** False when the content is its own list; give that list `usePageStyle()`. */
   scroll?: boolean;
@@ -48,7 +49,7 @@ export function usePageStyle(tab = false): ViewStyle {
   };
 }
 
-function Header({ title, face, tab, actions, onBack = goBack }: Props): ReactElement {
+function Header({ title, titleSize, face, tab, actions, onBack = goBack }: Props): ReactElement {
   const t = useMessages(commonMessages);
   return (
     <View
@@ -65,7 +66,7 @@ function Header({ title, face, tab, actions, onBack = goBack }: Props): ReactEle
             <Text
               role="heading"
               aria-level={1}
-              variant={tab ? 'title' : 'header'}
+              variant={titleSize ?? (tab ? 'title' : 'header')}
               face={face}
               className="max-w-full"
             >

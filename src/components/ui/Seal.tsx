@@ -14,11 +14,24 @@ const SEALS = {
 
 export type SealKind = keyof typeof SEALS;
 
+interface Props {
+  kind: SealKind;
+  /** For screen readers, where no words beside the seal say it. */
+  label?: string;
+  size?: number;
+}
+
 /** Round like heaven for what is good; square like the earth for what is not. */
-export function Seal({ kind, size = 40 }: { kind: SealKind; size?: number }): ReactElement {
+export function Seal({ kind, label, size = 40 }: Props): ReactElement {
   const { glyph, tone, outer, inner } = SEALS[kind];
   return (
-    <View aria-hidden className={outer} style={{ width: size, height: size }}>
+    <View
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+      className={outer}
+      style={{ width: size, height: size }}
+    >
       <View className={`flex-1 items-center justify-center ${inner}`}>
         <Glyph glyph={glyph} tone={tone} size={size * 0.56} />
       </View>

@@ -1,4 +1,4 @@
-// Written by scripts/data/build.ts (npm run data) from tyme4ts; see tyme4ts.LICENSE.
+// Written by scripts/data/build.ts (npm run data) from tyme4ts; see licence.ts.
 
 import type { Activity, Marker } from '../activities';
 

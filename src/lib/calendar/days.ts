@@ -65,6 +65,11 @@ export function isSupported(date: IsoDate): boolean {
   return date >= FIRST_DATE && date <= LAST_DATE;
 }
 
+export function nearestSupported(date: IsoDate): IsoDate {
+  if (date < FIRST_DATE) return FIRST_DATE;
+  return date > LAST_DATE ? LAST_DATE : date;
+}
+
 /** The day number of a date that the tables cover. */
 export function supportedDay(date: IsoDate): DayNumber {
   const day = dayNumber(date);

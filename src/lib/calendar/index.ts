@@ -1,6 +1,7 @@
 export * from './cycle';
 export * from './days';
 export * from './lunar';
+export * from './minguo';
 export * from './nayin';
 export * from './pillars';
 export * from './terms';

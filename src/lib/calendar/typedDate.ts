@@ -1,9 +1,8 @@
 import { InputError } from '../errors';
 import { normaliseTyped } from '../text';
 import { isoDate, isSupported, type IsoDate, type SolarDate } from './days';
+import { MINGUO_OFFSET } from './minguo';
 
-/** 民國 1 is 1912. */
-export const MINGUO_OFFSET = 1911;
 const LONGEST_SPELLING = 60;
 
 const DIGITS = '〇一二三四五六七八九';
@@ -20,7 +19,7 @@ const NOISE = [
   /\b(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*|\bof\b/g,
 ];
 
-function withArabicNumerals(text: string): string {
+export function withArabicNumerals(text: string): string {
   return text
     .replace('元年', '1年')
     .replace(/[零○]/g, '〇')

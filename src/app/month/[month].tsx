@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MonthScreen } from '@/components/month/MonthScreen';
+import { BadLink } from '@/components/shell/BadLink';
+import { dateOfDay, supportedDay } from '@/lib/calendar';
+import { attempt } from '@/lib/errors';
+
+export default function MonthRoute(): ReactElement {
+  const { month } = useLocalSearchParams();
+  const { value, error } = attempt(() => dateOfDay(supportedDay(`${month}-01`)));
+  return value ? <MonthScreen first={value} /> : <BadLink error={error} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { AccountChip } from '@/components/account/AccountLinks';
+import { BoardGateway } from '@/components/board/BoardGateway';
+import { DeitiesGateway } from '@/components/deities/DeitiesGateway';
+import { GatewayRow, Screen, Section } from '@/components/ui';
+import { useMessages } from '@/hooks/useMessages';
+import { commonMessages } from '@/locales/common';
+import { moreMessages } from '@/locales/more';
+
+export function MoreScreen(): ReactElement {
+  const t = useMessages(moreMessages);
+  const common = useMessages(commonMessages);
+  return (
+    <Screen tab title={common('tabs.more')} actions={<AccountChip />}>
+      <Section title={t('practice')}>
+        <DeitiesGateway />
+      </Section>
+      <Section title={t('community')}>
+        <BoardGateway />
+        <GatewayRow
+          href="/settings"
+          gradient="settings"
+          glyph={t('settings.glyph')}
+          title={t('settings.title')}
+          line={t('settings.line')}
+        />
+      </Section>
+    </Screen>
+  );
+}

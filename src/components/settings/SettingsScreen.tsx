@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AccountRow } from '@/components/account/AccountLinks';
+import { ListRow, RowGroup, Screen, Section } from '@/components/ui';
+import { CityRow } from '@/components/weather/CityRow';
+import { useMessages } from '@/hooks/useMessages';
+import { moreMessages } from '@/locales/more';
+import { LanguageChoice, TextSizeChoice, ThemeChoice } from './DisplayChoices';
+
+export function SettingsScreen(): ReactElement {
+  const t = useMessages(moreMessages);
+  return (
+    <Screen title={t('settings.title')}>
+      <Section title={t('settings.display')}>
+        <RowGroup>
+          <ThemeChoice />
+          <LanguageChoice />
+          <TextSizeChoice />
+        </RowGroup>
+      </Section>
+      <Section title={t('settings.general')}>
+        <RowGroup>
+          <CityRow />
+          <AccountRow />
+          <ListRow
+            icon="information-circle-outline"
+            label={t('about')}
+            onPress={() => router.navigate('/about')}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
