@@ -53,9 +53,18 @@ it('leaves no Traditional character or quotation mark in the Simplified text', (
 });
 
 it('pairs every Traditional character that can be searched for in characters.json', () => {
-  const searchable = JSON.stringify([wording, ALL_DREAMS.map((dream) => [...wordingsOf(dream)])]);
+  const texts = ALL_DREAMS.map((dream) => dream['zh-Hant']);
+  const searchable = JSON.stringify([wording, texts.map((text) => [text.keyword, text.synonyms])]);
   const unpaired = [...new Set(searchable)]
     .map((character) => [character, toSimplified(character)])
     .filter(([traditional, simplified]) => toUnits(traditional)[0] !== toUnits(simplified)[0]);
   expect(unpaired).toEqual([]);
+});
+
+it('gives a keyword or plain synonym to one entry only', () => {
+  const names = ALL_DREAMS.flatMap((dream) => {
+    const plain = [...wordingsOf(dream)].filter((text) => !text.includes('+'));
+    return [...new Set(plain.map((text) => toUnits(text).join(' ')))];
+  });
+  expect(repeated(names)).toEqual([]);
 });

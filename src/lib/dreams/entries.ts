@@ -1,7 +1,7 @@
 import { DREAMS } from '@/data/dreams';
 import { type Language, LANGUAGES } from '@/lib/language';
 
-export type Omen = 'good' | 'bad' | 'neutral';
+type Omen = 'good' | 'bad' | 'neutral';
 export type DreamCategory = keyof typeof DREAMS;
 
 export interface DreamEntry {
@@ -39,4 +39,8 @@ export function browseDreams(category: DreamCategory, language: Language): Dream
   return ALL_DREAMS.filter((dream) => dream.category === category).map((dream) =>
     entryIn(dream, language),
   );
+}
+
+export function countDreams(category: DreamCategory): number {
+  return DREAMS[category].length;
 }
