@@ -13,9 +13,9 @@ export function useObservances(): Observances {
 /** Whether reminders are wanted and, if so, whether anything keeps them from arriving. */
 export function useReminderHealth(): 'off' | 'on' | 'blocked' | 'needsAttention' {
   const wanted = remindsOfAnything(useObservances());
-  return useStore(notificationsStore, ({ allowed, status, refused }) => {
+  return useStore(notificationsStore, ({ allowed, failed, refused }) => {
     if (!wanted) return 'off';
     if (!allowed) return 'blocked';
-    return status === 'failed' || refused.length > 0 ? 'needsAttention' : 'on';
+    return failed || refused.length > 0 ? 'needsAttention' : 'on';
   });
 }

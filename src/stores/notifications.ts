@@ -9,12 +9,15 @@ import { observancesOf, remindersStore } from './reminders';
 import { loadLanguage } from './settings';
 
 export interface NotificationsState extends Alignment, Access {
-  status: 'loading' | 'ready' | 'failed' | 'unavailable';
+  status: 'syncing' | 'settled' | 'unavailable';
+  /** The system did not answer, so the rest may be out of date. */
+  failed: boolean;
 }
 
 /** What the system last said that it holds and allows. Never saved: the system is asked. */
 export const notificationsStore = createStore<NotificationsState>(() => ({
-  status: notifier ? 'loading' : 'unavailable',
+  status: notifier ? 'syncing' : 'unavailable',
+  failed: false,
   held: [],
   refused: [],
   allowed: true,
@@ -29,7 +32,7 @@ function inTurn(job: (system: Notifier) => Promise<void>): Promise<void> {
   lastTurn = lastTurn
     .then(() => (notifier ? job(notifier) : undefined))
     .catch((error: unknown) => {
-      notificationsStore.setState({ status: 'failed' });
+      notificationsStore.setState({ status: 'settled', failed: true });
       reportCrash(error);
     });
   return lastTurn;
@@ -43,6 +46,7 @@ async function checkAccess(system: Notifier): Promise<Access> {
 export function syncNotifications(): Promise<void> {
   return (waitingSync ??= inTurn(async (system) => {
     waitingSync = undefined;
+    notificationsStore.setState({ status: 'syncing' });
     const access = await checkAccess(system);
     const language = await loadLanguage();
     const { status, value } = await remindersStore.load();
@@ -54,7 +58,7 @@ export function syncNotifications(): Promise<void> {
       language,
       ...readClock(),
     });
-    notificationsStore.setState({ status: 'ready', ...access, ...alignment });
+    notificationsStore.setState({ status: 'settled', failed: false, ...access, ...alignment });
   }));
 }
 

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Banner, RowGroup, Screen, Skeleton } from '@/components/ui';
+import { useMessages } from '@/hooks/useMessages';
+import { useSaved } from '@/hooks/useSaved';
+import { reminderNoticesMessages } from '@/locales/reminderNotices';
+import { remindersMessages } from '@/locales/reminders';
+import { notificationsStore } from '@/stores/notifications';
+import { remindersStore } from '@/stores/reminders';
+import { ComingReminders } from './ComingReminders';
+import { CustomDates } from './CustomDates';
+import { DeliveryBanners } from './DeliveryBanners';
+import { FastDays } from './FastDays';
+import { LunarDaysCard } from './LunarDaysCard';
+import { TestRow } from './TestRow';
+import { Timing } from './Timing';
+
+function Reminders(): ReactElement {
+  const t = useMessages(remindersMessages);
+  const canNotify = useStore(notificationsStore, ({ status }) => status !== 'unavailable');
+  return (
+    <>
+      {!canNotify && (
+        <Banner
+          icon="notifications-off-outline"
+          title={t('browser.title')}
+          body={t('browser.body')}
+        />
+      )}
+      <DeliveryBanners />
+      <LunarDaysCard />
+      <CustomDates />
+      <FastDays />
+      <Timing />
+      <ComingReminders />
+      <RowGroup className="mt-2">{canNotify && <TestRow />}</RowGroup>
+    </>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const t = useMessages(reminderNoticesMessages);
+  const { status } = useSaved(remindersStore);
+  return (
+    <Screen title={t('title')}>
+      {status === 'loading' ? <Skeleton cards={3} /> : <Reminders />}
+    </Screen>
+  );
+}
