@@ -1,12 +1,11 @@
 import { join } from 'node:path';
 import { openSync } from 'fontkit';
 import { SUTRA_IDS } from '@/data/sutras';
-import { typeset } from '@/lib/sutras';
+import { SCRIPTS, typeset } from '@/lib/sutras';
 import shelf from '../../assets/generated/sutras';
 import { MANIFEST } from './manifest';
 import { faceFile } from './modules';
 
-const SCRIPTS = ['Hant', 'Hans'];
 const han = (text) => text.match(/\p{Script=Han}/gu);
 const linesOf = ({ blocks, body }, script, ...kinds) =>
   blocks

@@ -13,7 +13,10 @@ const NOTO_SERIF = {
   },
 };
 
-export interface CutTypeface {
+/** Some layout features narrow punctuation, and the reader counts on a full square for each. */
+const NO_FEATURES: string[] = [];
+
+interface CutTypeface {
   borrowed: string;
   faces: Record<FaceRole, Buffer>;
 }
@@ -39,10 +42,10 @@ export async function cutTypeface(sutras: Sutra[], script: Script): Promise<CutT
   return {
     borrowed,
     faces: {
-      body: await cutFont(own.regular, text),
-      bold: await cutFont(own.bold, headings.join('')),
+      body: await cutFont(own.regular, text, NO_FEATURES),
+      bold: await cutFont(own.bold, headings.join(''), NO_FEATURES),
       // A font with no glyph is invalid, and the space is in every one.
-      spare: await cutFont(other.regular, ` ${borrowed}`),
+      spare: await cutFont(other.regular, ` ${borrowed}`, NO_FEATURES),
     },
   };
 }

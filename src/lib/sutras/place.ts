@@ -10,25 +10,20 @@ export interface Chapter {
 
 const OPENING_LENGTH = 40;
 
-/** Binary search: the last of the leading items that pass the test, or the first item. */
-function lastIndexWhere<T>(items: readonly T[], passes: (item: T) => boolean): number {
-  let [low, high] = [0, items.length - 1];
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (passes(items[middle])) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
 /** The index of the line or chapter that holds an offset. */
 export function indexAtOffset(parts: readonly Pick<Span, 'start'>[], offset: number): number {
-  return lastIndexWhere(parts, ({ start }) => start <= offset);
+  return Math.max(
+    0,
+    parts.findLastIndex(({ start }) => start <= offset),
+  );
 }
 
 /** The index of the first line whose characters are whole on a page scrolled to `y`. */
 function firstWholeLine(lines: readonly Line[], y: number): number {
-  const index = lastIndexWhere(lines, ({ top }) => top <= y);
+  const index = Math.max(
+    0,
+    lines.findLastIndex(({ top }) => top <= y),
+  );
   const { top, leading, size } = lines[index];
   const isCut = y - top > (leading - size) / 2;
   return Math.min(lines.length - 1, isCut ? index + 1 : index);

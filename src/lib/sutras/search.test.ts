@@ -1,12 +1,12 @@
 import { sampleSutra } from '../../../test/support/sampleSutra';
-import { excerptOf, searchIn } from './search';
+import { excerptOf, searchSutra } from './search';
 
 const sutra = sampleSutra([
   ['prose', '雲起時，風不動。心無罣礙，不著𨪏。', '云起时，风不动。心无罣碍，不著𨪏。'],
   ['prose', '山山山，風不動。', '山山山，风不动。'],
 ]);
 const found = (query) =>
-  searchIn(sutra)(query).map(({ start, end }) => sutra.body.Hant.slice(start, end));
+  searchSutra(sutra, query).map(({ start, end }) => sutra.body.Hant.slice(start, end));
 
 it.each([
   ['every occurrence', '風不動', ['風不動', '風不動']],
@@ -25,7 +25,7 @@ it.each([
 });
 
 it('shows a match in the context of its own paragraph', () => {
-  const [first, second] = searchIn(sutra)('不').slice(1);
+  const [first, second] = searchSutra(sutra, '不').slice(1);
   expect(excerptOf(sutra.body.Hant, first)).toEqual({
     before: '…。心無罣礙，',
     match: '不',

@@ -1,7 +1,9 @@
 import { PRINTED_FORMS } from '@/data/sutras';
-import { hanCharacters, type Span, type Sutra } from './text';
+import { normaliseTyped } from '../text';
+import { hanCharacters, PHRASE_GAP, type Span, type Sutra } from './text';
+import { CLOSING_MARKS, OPENING_MARKS } from './wrap';
 
-export interface Excerpt {
+interface Excerpt {
   before: string;
   match: string;
   after: string;
@@ -9,30 +11,36 @@ export interface Excerpt {
 
 const CONTEXT = { before: 6, after: 16 };
 
-/**
- * A search of one text. Only Han characters count, so a phrase is found across punctuation and
- * line ends, and each may be typed in either script.
- */
-export function searchIn({ body }: Sutra): (query: string) => Span[] {
-  const traditional = hanCharacters(body.Hant);
-  const simplified = hanCharacters(body.Hans);
-  const reads = (at: number, typed: string): boolean =>
-    traditional[at].character === typed ||
-    simplified[at].character === typed ||
-    traditional[at].character === PRINTED_FORMS[typed];
+/** In a body, all that is not a Han character. */
+const SKIPPED = `\n${PHRASE_GAP}${OPENING_MARKS}${CLOSING_MARKS}`;
 
-  return (query) => {
-    const wanted = hanCharacters(query.normalize('NFKC')).map(({ character }) => character);
-    const found: Span[] = [];
-    if (wanted.length === 0) return found;
-    for (let at = 0; at + wanted.length <= traditional.length; at++) {
-      if (!wanted.every((typed, i) => reads(at + i, typed))) continue;
-      const last = traditional[at + wanted.length - 1];
-      found.push({ start: traditional[at].offset, end: last.offset + last.character.length });
-      at += wanted.length - 1;
-    }
-    return found;
-  };
+/** Where the characters end if they stand at `start`, or else -1. */
+function matchEnd({ Hant, Hans }: Sutra['body'], start: number, characters: string[]): number {
+  let at = start;
+  for (const typed of characters) {
+    while (at > start && at < Hant.length && SKIPPED.includes(Hant[at])) at++;
+    const printed = PRINTED_FORMS[typed] ?? typed;
+    if (!Hant.startsWith(typed, at) && !Hans.startsWith(typed, at) && Hant[at] !== printed)
+      return -1;
+    at += typed.length;
+  }
+  return at;
+}
+
+/**
+ * Only Han characters count, so a phrase is found across punctuation and line ends, and each
+ * character may be typed in either script.
+ */
+export function searchSutra({ body }: Sutra, query: string): Span[] {
+  const characters = hanCharacters(normaliseTyped(query)).map(({ character }) => character);
+  const found: Span[] = [];
+  if (characters.length === 0) return found;
+  for (let start = 0; start < body.Hant.length;) {
+    const end = matchEnd(body, start, characters);
+    if (end > start) found.push({ start, end });
+    start = Math.max(end, start + 1);
+  }
+  return found;
 }
 
 /** A match with a few characters of its own paragraph on either side. */

@@ -1,7 +1,8 @@
-import { SUTRA_IDS, type SutraId } from '@/data/sutras';
+import type { SutraId } from '@/data/sutras';
 import type { Language } from '../language';
 
-export type Script = 'Hant' | 'Hans';
+export const SCRIPTS = ['Hant', 'Hans'] as const;
+export type Script = (typeof SCRIPTS)[number];
 
 /** A stretch of a body, in UTF-16 units, without its end. */
 export interface Span {
@@ -32,10 +33,6 @@ const HAN = /[\u3400-\u9fff\uf900-\ufaff\u{20000}-\u{323af}]/gu;
 
 export function hanCharacters(text: string): { character: string; offset: number }[] {
   return Array.from(text.matchAll(HAN), (match) => ({ character: match[0], offset: match.index }));
-}
-
-export function isSutraId(value: unknown): value is SutraId {
-  return SUTRA_IDS.some((id) => id === value);
 }
 
 export function scriptFor(language: Language): Script {

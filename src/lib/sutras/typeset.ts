@@ -26,9 +26,10 @@ export interface Line extends Span {
   top: number;
   /** With the pinyin above and any space below. */
   height: number;
+  closesTitlePage: boolean;
 }
 
-type Setting = Omit<Line, 'leading' | 'top' | 'height'>;
+type Setting = Omit<Line, 'leading' | 'top' | 'height' | 'closesTitlePage'>;
 
 const LEADING = 40 / 22;
 export const PINYIN_LEADING = 1.5;
@@ -111,14 +112,28 @@ export function typeset(sutra: Sutra, setup: PageSetup): Line[] {
   let top = 0;
   setBlocks(sutra, setup).forEach((settings, i) => {
     const block = sutra.blocks[i];
-    const space = setup.size * spaceBetween(block.kind, sutra.blocks[i + 1]?.kind);
+    const next = sutra.blocks[i + 1]?.kind;
+    const space = setup.size * spaceBetween(block.kind, next);
     for (const { start, end, kind, size, pinyinSize, indent, pitch } of settings) {
       const full = Math.round(size * LEADING);
       const below = end === block.end ? space : 0;
       const height = Math.ceil(pinyinSize * PINYIN_LEADING + full + below);
       // A syllable sits close on its own character, and the air goes between the lines.
       const leading = pinyinSize ? Math.round(size * 1.4) : full;
-      lines.push({ start, end, kind, size, pinyinSize, indent, pitch, leading, top, height });
+      const closesTitlePage = kind === 'byline' && next !== kind && end === block.end;
+      lines.push({
+        start,
+        end,
+        kind,
+        size,
+        pinyinSize,
+        indent,
+        pitch,
+        leading,
+        top,
+        height,
+        closesTitlePage,
+      });
       top += height;
     }
   });

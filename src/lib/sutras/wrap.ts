@@ -1,8 +1,8 @@
 import type { Span } from './text';
 
 /** Closing marks never open a line, and opening marks never close one. */
-const NEVER_FIRST = '，。、；：？！」』”’》—';
-const NEVER_LAST = '「『“‘《';
+export const CLOSING_MARKS = '，。、；：？！」』”’》—';
+export const OPENING_MARKS = '「『“‘《';
 
 function isLowSurrogate(text: string, at: number): boolean {
   return (text.charCodeAt(at) & 0xfc00) === 0xdc00;
@@ -18,8 +18,8 @@ export function columnsOf(text: string, { start, end }: Span): number {
 function mayBreakAt(text: string, at: number): boolean {
   return (
     !isLowSurrogate(text, at) &&
-    !NEVER_FIRST.includes(text[at]) &&
-    !NEVER_LAST.includes(text[at - 1])
+    !CLOSING_MARKS.includes(text[at]) &&
+    !OPENING_MARKS.includes(text[at - 1])
   );
 }
 
