@@ -1,16 +1,21 @@
 import type { Dream } from './entries';
 import type { Term } from './lexicon';
 import { isOutcome, type Mention, namingTerm, sensesOf } from './mentions';
-import { FILLERS, FULL_STOP } from './units';
+import { ARTICLE, FILLERS, FULL_STOP } from './units';
 
 /** Two mentions in one sentence that name an entry between them: 蛇 and 咬. */
 interface Scene {
   dream: Dream;
   halves: [Mention, Mention];
-  /** How many units lie between the two, fillers aside. */
   gap: number;
   /** How far the typed words are from the entry's own: 媽媽 is one step from 親人. */
   steps: number;
+}
+
+/** A verb is nearest of all to its object: in "my son lost his shoes" the son is safe. */
+function gapOf(between: string[]): number {
+  if (between.length === 1 && between[0] === ARTICLE) return -1;
+  return between.filter((unit) => !FILLERS.has(unit)).length;
 }
 
 /** An outcome belongs to the nearest thing: in 媽媽的狗死了 it is the dog that dies. */
@@ -45,7 +50,7 @@ export function findScenes(mentions: Mention[], units: string[]): Scene[] {
         scenes.push({
           dream,
           halves: [earlier.mention, mention],
-          gap: between.filter((unit) => !FILLERS.has(unit)).length,
+          gap: gapOf(between),
           steps: steps + earlier.steps,
         });
       }

@@ -2,7 +2,7 @@ import { InputError } from '@/lib/errors';
 import type { Language } from '@/lib/language';
 import { ALL_DREAMS, type Dream, type DreamEntry, entryIn } from './entries';
 import { buildLexicon } from './lexicon';
-import { findMentions, isOutcome, type Mention, sensesOf } from './mentions';
+import { findMentions, type Mention, sensesOf } from './mentions';
 import { rankDreams } from './rank';
 import { toUnits } from './units';
 
@@ -14,7 +14,9 @@ const PREAMBLE = new Set(toUnits('我昨晚夢見到了。I dream dreamt dreamed
 
 /** The scenes that a word takes part in: 蛇 leads on to 被蛇咬. */
 function scenesWith(mention: Mention): Dream[] {
-  return [...sensesOf(mention).keys()].flatMap(({ pairs }) => pairs.map(({ dream }) => dream));
+  return [...sensesOf(mention).keys()]
+    .filter(({ role }) => role !== 'outcome')
+    .flatMap(({ pairs }) => pairs.map(({ dream }) => dream));
 }
 
 /** The entries with a wording that holds the fragment: the shortest first, keywords among equals. */
@@ -33,7 +35,7 @@ function findDreams(units: string[]): Dream[] {
   const onlyWord = mentions.find(({ start, end }) =>
     units.every((unit, at) => (at >= start && at < end) || PREAMBLE.has(unit)),
   );
-  const scenes = onlyWord && !isOutcome(onlyWord) ? scenesWith(onlyWord) : [];
+  const scenes = onlyWord ? scenesWith(onlyWord) : [];
   if (ranked.length > 0) return [...ranked, ...scenes];
 
   // What means too many things in a sentence (信, "rose") is plain enough when typed alone.

@@ -3,7 +3,7 @@ import irregularForms from '@/data/dreams/irregularForms.json';
 import { normaliseTyped } from '@/lib/text';
 
 export const FULL_STOP = '.';
-const ARTICLE = 'a';
+export const ARTICLE = 'a';
 const DETERMINERS = ['an', 'the', 'my', 'our', 'your', 'his', 'her', 'their', 'its', 'some'];
 
 /** Spellings that are read as one: both scripts, every determiner, every end of a sentence. */
