@@ -1,5 +1,6 @@
 const { PALETTES } = require('tsx/cjs/api').require('./src/constants/tokens.ts', __filename);
 const { version } = require('./package.json');
+const { ios: REASONS } = require('./src/locales/en/native.json');
 
 const APP_ID = 'app.sinan.almanac';
 const { SINAN_FIREBASE_CONFIG, SINAN_SENTRY_DSN } = process.env;
@@ -53,6 +54,26 @@ module.exports = {
         dark: { backgroundColor: PALETTES.night.canvas },
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: REASONS.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: REASONS.NSMotionUsageDescription,
+      },
+    ],
+    ['expo-sensors', { motionPermission: REASONS.NSMotionUsageDescription }],
+    [
+      'expo-notifications',
+      { icon: './assets/icons/notification.png', color: PALETTES.paper.accent },
+    ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-media-library',
+      { granularPermissions: ['audio'], photosPermission: false, savePhotosPermission: false },
+    ],
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     // The plugin uploads source maps, and fails a build that has no Sentry project.
     ...(SINAN_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],

@@ -9,7 +9,7 @@ const inPixels = (object) => mapValues(object, (value) => `${value}px`);
 const steps = Array.from({ length: 193 }, (_, half) => [half / 2, (half / 2) * SIZES.unit]);
 
 module.exports = {
-  content: [path.join(__dirname, '{src/components,src/providers,dev/standIns}/**/*.tsx')],
+  content: ['src', 'dev/standIns'].map((folder) => path.join(__dirname, folder, '**/*.tsx')),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -1,4 +1,5 @@
 import { act, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { ServicesProvider, type Services } from '@/providers/ServicesProvider';
 import { settingsStore, type Settings } from '@/stores/settings';
 
@@ -16,6 +17,7 @@ export async function renderApp(initialUrl: string, start: Start = {}) {
     welcomed: true,
     ...chosen,
   }));
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   jest.useFakeTimers({ now: new Date(now) });
   const app = renderRouter('./src/app', {
     initialUrl,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Image } from 'react-native';
+import { SutraCredits } from '@/components/sutras/SutraCredits';
 import {
   Card,
   Definition,
@@ -57,6 +58,7 @@ export function AboutScreen(): ReactElement {
           <ListRow label={t('licence')} onPress={() => setReading(true)} />
         </RowGroup>
       </Section>
+      <SutraCredits />
       <Footnote>{t('custom')}</Footnote>
       {reading && (
         <Sheet title={t('licence')} onClose={() => setReading(false)}>

@@ -97,7 +97,7 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
         className="-mx-1 text-center"
         style={{ fontSize: TYPE.caption.size * labelScale, lineHeight: 16 * labelScale }}
       >
-        {label}
+        {label.replace(' ', '\n')}
       </Text>
       {marked && (
         <View className="h-3 flex-row items-center gap-1.5">

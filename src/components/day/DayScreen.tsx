@@ -5,10 +5,11 @@ import { HourList } from '@/components/almanac/HourList';
 import { DateTitle } from '@/components/calendar/DateTitle';
 import { Banner, Footnote, IconButton, Screen, Section, type Action } from '@/components/ui';
 import { WhyHost } from '@/components/why/WhyHost';
+import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useCurrentHour, useDayRecord, useToday } from '@/hooks/useNow';
 import { useWording } from '@/hooks/useWording';
-import { addDays, isSupported, type IsoDate } from '@/lib/calendar';
+import { addDays, isSupported, solarParts, type IsoDate } from '@/lib/calendar';
 import { almanacMessages } from '@/locales/almanac';
 import { commonMessages } from '@/locales/common';
 import { ActivityRow } from './ActivityRow';
@@ -31,6 +32,7 @@ export function DayScreen({ date }: { date: IsoDate }): ReactElement {
   const t = useMessages(almanacMessages);
   const common = useMessages(commonMessages);
   const w = useWording();
+  const { stacked } = useLayout();
   const record = useDayRecord(date);
   const isToday = useToday() === date;
   const hoursAreOver = !useCurrentHour(record) && isToday;
@@ -39,7 +41,14 @@ export function DayScreen({ date }: { date: IsoDate }): ReactElement {
   return (
     <WhyHost>
       <Screen
-        title={<DateTitle title={w.date(date, 'short')} date={date} onChange={show} />}
+        title={
+          <DateTitle
+            title={stacked ? w.monthDay(date) : w.date(date, 'short')}
+            detail={stacked ? w.year(solarParts(date).year) : undefined}
+            date={date}
+            onChange={show}
+          />
+        }
         actions={
           <View className="flex-row rounded-full bg-well">
             <IconButton icon="arrow-back" {...stepTo(addDays(date, -1), t('previousDay'))} />

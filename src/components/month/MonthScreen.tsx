@@ -75,7 +75,7 @@ export function MonthScreen({ first }: { first: IsoDate }): ReactElement {
       title={t('title')}
       actions={
         <Chip
-          label={common('backToToday')}
+          label={narrow ? t('legendToday') : common('backToToday')}
           disabled={!isSupported(today)}
           onPress={() => select(today)}
         />

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { AccountChip } from '@/components/account/AccountLinks';
 import { BoardGateway } from '@/components/board/BoardGateway';
 import { DeitiesGateway } from '@/components/deities/DeitiesGateway';
+import { PlayerGateway } from '@/components/player/PlayerGateway';
+import { RemindersGateway } from '@/components/reminders/ReminderLinks';
+import { SutrasGateway } from '@/components/sutras/SutrasGateway';
 import { GatewayRow, Screen, Section } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { commonMessages } from '@/locales/common';
@@ -13,7 +16,10 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen tab title={common('tabs.more')} actions={<AccountChip />}>
       <Section title={t('practice')}>
+        <SutrasGateway />
+        <PlayerGateway />
         <DeitiesGateway />
+        <RemindersGateway />
       </Section>
       <Section title={t('community')}>
         <BoardGateway />

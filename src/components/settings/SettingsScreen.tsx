@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountRow } from '@/components/account/AccountLinks';
+import { CompassSourceSection } from '@/components/compass/CompassSourceSection';
+import { NotificationsOffBanner, RemindersRow } from '@/components/reminders/ReminderLinks';
 import { ListRow, RowGroup, Screen, Section } from '@/components/ui';
 import { CityRow } from '@/components/weather/CityRow';
 import { useMessages } from '@/hooks/useMessages';
@@ -11,6 +13,7 @@ export function SettingsScreen(): ReactElement {
   const t = useMessages(moreMessages);
   return (
     <Screen title={t('settings.title')}>
+      <NotificationsOffBanner />
       <Section title={t('settings.display')}>
         <RowGroup>
           <ThemeChoice />
@@ -18,8 +21,10 @@ export function SettingsScreen(): ReactElement {
           <TextSizeChoice />
         </RowGroup>
       </Section>
+      <CompassSourceSection />
       <Section title={t('settings.general')}>
         <RowGroup>
+          <RemindersRow />
           <CityRow />
           <AccountRow />
           <ListRow

@@ -1,6 +1,9 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { openDay } from '@/components/calendar/dayLink';
+import { NowPlayingFrame } from '@/components/player/NowPlayingFrame';
 import { MOTION } from '@/constants/tokens';
+import { useReminderUpkeep } from '@/hooks/useReminderUpkeep';
 import { useLook } from '@/providers/LookProvider';
 import { Notices } from './Notices';
 import { guardScreen } from './ScreenGuard';
@@ -14,9 +17,13 @@ export function AppShell(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
     [canvas],
   );
+  useReminderUpkeep(openDay);
+
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={OPTIONS} screenLayout={guardScreen} />
+      <NowPlayingFrame>
+        <Stack screenOptions={OPTIONS} screenLayout={guardScreen} />
+      </NowPlayingFrame>
       <Notices />
     </ThemeProvider>
   );

@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text, type TypeChoice } from './Text';
 
-interface Content extends Pick<TypeChoice, 'tone' | 'face'> {
+interface Content extends Pick<TypeChoice, 'tone' | 'face' | 'variant'> {
   label: string;
   /** A second line under the label. */
   detail?: string;
@@ -17,13 +17,27 @@ interface Content extends Pick<TypeChoice, 'tone' | 'face'> {
 
 const ROW = 'min-h-row flex-row items-center gap-3 px-4 py-2';
 
-function RowContent({ label, detail, value, icon, badge, tone, face }: Content): ReactElement {
+function RowContent({
+  label,
+  detail,
+  value,
+  icon,
+  badge,
+  tone,
+  face,
+  variant,
+}: Content): ReactElement {
   return (
     <>
       {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text tone={tone} face={face} className={`shrink ${badge ? '' : 'grow'}`}>
+          <Text
+            variant={variant}
+            tone={tone}
+            face={face}
+            className={`shrink ${badge ? '' : 'grow'}`}
+          >
             {label}
           </Text>
           {badge}

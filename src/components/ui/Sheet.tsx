@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION, SIZES } from '@/constants/tokens';
 import { useMessages } from '@/hooks/useMessages';
 import { commonMessages } from '@/locales/common';
+import { noteOpenSheet } from '@/stores/openSheets';
 import { IconButton } from './Button';
 import { Text, type TypeChoice } from './Text';
 
@@ -31,6 +32,8 @@ export function Sheet(props: PropsWithChildren<Props>): ReactElement {
   const insets = useSafeAreaInsets();
   const below = useSharedValue(RISE);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: below.get() }] }));
+
+  useEffect(() => noteOpenSheet(), []);
 
   useEffect(() => {
     below.set(withTiming(0, { duration: MOTION.sheet, easing: Easing.out(Easing.cubic) }));

@@ -21,6 +21,9 @@ const TABS = [
   { name: 'more', icon: 'grid' },
 ] as const;
 
+/** Routes that keep the dock, under another's tab. */
+const TAB_OF: Record<string, string> = { search: 'dates', convert: 'dates' };
+
 const GAP = 8;
 /** The width that five labels need at the standard size. */
 const LABELS_WIDTH = { en: 272, chinese: 200 };
@@ -48,6 +51,7 @@ function YinYang({ tone }: { tone: ColourName }): ReactElement {
 export function TabDock({ state, navigation }: BottomTabBarProps): ReactElement {
   const t = useMessages(commonMessages);
   const { scale, contentWidth } = useLayout();
+  const route = state.routes[state.index].name;
   const needed = LABELS_WIDTH[useLanguage() === 'en' ? 'en' : 'chinese'];
   // Labels grow with the text size for as long as all five still fit on one line.
   const labelScale = Math.max(1, Math.min(scale, contentWidth / needed, 1.5));
@@ -63,7 +67,7 @@ export function TabDock({ state, navigation }: BottomTabBarProps): ReactElement 
       style={{ width: contentWidth, bottom: useDockSpace() - SIZES.dock }}
     >
       {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
-        const on = state.routes[state.index].name === name;
+        const on = (TAB_OF[route] ?? route) === name;
         const tone = on ? 'accent' : 'faint';
         return (
           <Tap

@@ -6,7 +6,7 @@ export { CITIES, type City };
 
 /** Taiwan writes 台 and 臺 alike, and a pinyin keyboard types ü as v. */
 function cityKey(text: string): string {
-  return searchKey(text).replace(/臺/g, '台').replace(/v/g, 'u');
+  return searchKey(text).replace(/臺/g, '台').replace(/v/g, 'u').replace('省', '');
 }
 
 let spellings: { city: City; names: string[]; withProvince: string[] }[] | undefined;
