@@ -18,6 +18,6 @@ export async function makeAssets(manifest: SourceText[], sources: Sources): Prom
     for (const [role, font] of Object.entries(faces)) assets[faceFile(script, role)] = font;
   }
   // Last, so that a running bundler never meets an index whose files are not there yet.
-  assets['index.ts'] = shelfModule(sutras, { Hant: Hant.borrowed, Hans: Hans.borrowed });
+  assets['index.ts'] = shelfModule(sutras, { Hant, Hans });
   return assets;
 }

@@ -1,4 +1,5 @@
 import { hanCharacters, type Script, type Shortfall, type Sutra } from '@/lib/sutras';
+import type { CutTypeface } from './typefaces';
 
 function moduleOf(type: 'Shelf' | 'Sutra', value: string): string {
   return `// Written by scripts/texts/build.ts.
@@ -22,9 +23,10 @@ export function faceFile(script: string, role: string): string {
   return `reader-${script}-${role}.ttf`.toLowerCase();
 }
 
-function typefaceOf([script, borrowed]: [string, string]): string {
+function typefaceOf([script, { borrowed, lacking }]: [string, CutTypeface]): string {
   return `    ${script}: {
       borrowed: ${JSON.stringify(borrowed)},
+      lacking: ${JSON.stringify(lacking)},
       files: () => ({
         body: require('./${faceFile(script, 'body')}'),
         bold: require('./${faceFile(script, 'bold')}'),
@@ -37,7 +39,7 @@ export function sutraModule(sutra: Sutra): string {
   return moduleOf('Sutra', JSON.stringify(sutra));
 }
 
-export function shelfModule(sutras: Sutra[], borrowed: Record<Script, string>): string {
+export function shelfModule(sutras: Sutra[], typefaces: Record<Script, CutTypeface>): string {
   return moduleOf(
     'Shelf',
     `{
@@ -46,7 +48,7 @@ export function shelfModule(sutras: Sutra[], borrowed: Record<Script, string>): 
 ${sutras.map(entryOf).join('\n')}
   ],
   typefaces: {
-${Object.entries(borrowed).map(typefaceOf).join('\n')}
+${Object.entries(typefaces).map(typefaceOf).join('\n')}
   },
 }`,
   );

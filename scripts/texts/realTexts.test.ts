@@ -116,12 +116,13 @@ function checkRealTexts() {
     it('has every character in the face that sets it, but for 𨪏', () => {
       const pinyin = Object.values(sutras).flatMap((sutra) => Object.values(sutra.pinyin ?? {}));
       const used = [...new Set(everything(script).replaceAll('\n', '') + pinyin.join(''))];
-      const borrowed = [...shelf.typefaces[script].borrowed];
+      const { borrowed, lacking } = shelf.typefaces[script];
       const headings = Object.values(sutras).flatMap((sutra) =>
         linesOf(sutra, script, 'title', 'heading'),
       );
-      expect(used.filter(lacks(face('body'))).sort()).toEqual(borrowed.sort());
-      expect(borrowed.filter(lacks(face('spare')))).toEqual(['𨪏']);
+      expect(used.filter(lacks(face('body'))).sort()).toEqual([...borrowed, ...lacking].sort());
+      expect([...borrowed].filter(lacks(face('spare')))).toEqual([]);
+      expect(lacking).toBe('𨪏');
       expect([...headings.join('')].filter(lacks(face('bold')))).toEqual([]);
     });
 

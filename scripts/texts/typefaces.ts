@@ -1,5 +1,5 @@
 import { openSync, type Font } from 'fontkit';
-import type { FaceRole, Script, Sutra } from '@/lib/sutras';
+import type { FaceRole, Script, Sutra, Typeface } from '@/lib/sutras';
 import { cutFont } from '../fonts/cutFont';
 
 const NOTO_SERIF = {
@@ -16,9 +16,13 @@ const NOTO_SERIF = {
 /** Some layout features narrow punctuation, and the reader counts on a full square for each. */
 const NO_FEATURES: string[] = [];
 
-interface CutTypeface {
-  borrowed: string;
+export interface CutTypeface extends Omit<Typeface, 'files'> {
   faces: Record<FaceRole, Buffer>;
+}
+
+function absentFrom(packagePath: string, characters: string[]): string[] {
+  const font = openSync(require.resolve(packagePath)) as Font;
+  return characters.filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)!));
 }
 
 /** One script's faces, holding only what the texts use. */
@@ -34,13 +38,13 @@ export async function cutTypeface(sutras: Sutra[], script: Script): Promise<CutT
       .filter(({ kind }) => kind === 'title' || kind === 'heading')
       .map(({ start, end }) => body[script].slice(start, end)),
   );
-  const font = openSync(require.resolve(own.regular)) as Font;
-  const borrowed = [...new Set(text)]
-    .filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)!))
-    .join('');
+  const notOwn = absentFrom(own.regular, [...new Set(text)]);
+  const lacking = absentFrom(other.regular, notOwn).join('');
+  const borrowed = notOwn.filter((character) => !lacking.includes(character)).join('');
 
   return {
     borrowed,
+    lacking,
     faces: {
       body: await cutFont(own.regular, text, NO_FEATURES),
       bold: await cutFont(own.bold, headings.join(''), NO_FEATURES),

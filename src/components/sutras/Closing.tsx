@@ -38,7 +38,7 @@ export function Closing({ id, clearance, onRestart }: Props): ReactElement {
           </Text>
         </View>
         <Stepper
-          value={t('recited', { count })}
+          value={count > 0 ? t('recited', { count }) : t('closing.none')}
           down={{
             label: t('closing.fewer'),
             disabled: count === 0,

@@ -7,11 +7,11 @@ import { useReaderJumps } from '@/hooks/useReaderJumps';
 import { useReadingChoices } from '@/hooks/useReading';
 import {
   chaptersOf,
-  indexAtOffset,
   typeset,
   type ShelfEntry,
   type Span,
   type Sutra,
+  type Typeface,
 } from '@/lib/sutras';
 import { holdScreenAwake } from '@/services/screenAwake';
 import { noteOpened } from '@/stores/reading';
@@ -26,10 +26,10 @@ import { SearchSheet } from './SearchSheet';
 interface Props {
   entry: ShelfEntry;
   sutra: Sutra;
-  borrowed: string;
+  typeface: Typeface;
 }
 
-export function Reader({ entry, sutra, borrowed }: Props): ReactElement {
+export function Reader({ entry, sutra, typeface }: Props): ReactElement {
   const { id } = entry;
   const window = useWindowDimensions();
   const { script, size, showPinyin } = useReadingChoices();
@@ -49,8 +49,8 @@ export function Reader({ entry, sutra, borrowed }: Props): ReactElement {
     [sutra, script, width, size, showPinyin],
   );
   const page = useMemo(
-    (): Page => ({ sutra, script, borrowed, width, highlight, onTap }),
-    [sutra, script, borrowed, width, highlight, onTap],
+    (): Page => ({ sutra, script, typeface, width, highlight, onTap }),
+    [sutra, script, typeface, width, highlight, onTap],
   );
 
   useFocusEffect(holdScreenAwake);

@@ -10,6 +10,7 @@ import {
   type Script,
   type Span,
   type Sutra,
+  type Typeface,
 } from '@/lib/sutras';
 import type { ColourName } from '@/constants/tokens';
 import { useLook } from '@/providers/LookProvider';
@@ -33,7 +34,7 @@ const AS_SET = { allowFontScaling: false, numberOfLines: 1, ellipsizeMode: 'clip
 export interface Page {
   sutra: Sutra;
   script: Script;
-  borrowed: string;
+  typeface: Typeface;
   width: number;
   highlight?: Span;
   onTap: () => void;
@@ -47,7 +48,7 @@ interface Props {
 }
 
 function Characters({ page, line }: Omit<Props, 'until'>): ReactElement {
-  const { sutra, script, borrowed, highlight } = page;
+  const { sutra, script, typeface, highlight } = page;
   const { colours } = useLook();
   const { face, tone } = LOOKS[line.kind];
   const type: TextStyle = {
@@ -62,11 +63,13 @@ function Characters({ page, line }: Omit<Props, 'until'>): ReactElement {
   );
 
   function draw({ character, offset }: (typeof characters)[number]): ReactNode {
-    const isBorrowed = borrowed.includes(character);
+    const isBorrowed = typeface.borrowed.includes(character);
+    const isLacking = typeface.lacking.includes(character);
     const isFound = highlight && highlight.start <= offset && offset < highlight.end;
-    if (!isBorrowed && !isFound) return character;
+    if (!isBorrowed && !isLacking && !isFound) return character;
     const style = [
       isBorrowed && { fontFamily: readerFont(script, 'spare') },
+      isLacking && { fontFamily: 'System' },
       isFound && { color: colours.accent, backgroundColor: colours.tint },
     ];
     return (

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   type ListRenderItem,
@@ -23,6 +23,7 @@ interface Props {
 export function ReaderPage({ page, lines, height, closing }: Props): ReactElement {
   const { id } = page.sutra;
   const [first] = useState(() => indexAtOffset(lines, markOf(id).offset));
+  const hasLeftTop = useRef(false);
   const last = lines[lines.length - 1];
 
   const renderLine = useCallback<ListRenderItem<Line>>(
@@ -35,12 +36,16 @@ export function ReaderPage({ page, lines, height, closing }: Props): ReactElemen
   function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     // A browser reports the top for a page that was hidden or closed just after it scrolled.
     if (nativeEvent.layoutMeasurement.height === 0) return;
-    savePlace(id, placeAt(lines, nativeEvent.contentOffset.y, markOf(id).offset));
+    const { y } = nativeEvent.contentOffset;
+    // A phone may report the top before the list has moved to the saved line.
+    if (y > 0) hasLeftTop.current = true;
+    if (hasLeftTop.current) savePlace(id, placeAt(lines, y, markOf(id).offset));
   }
 
   return (
     <FlatList
       role="document"
+      tabIndex={0}
       data={lines}
       renderItem={renderLine}
       keyExtractor={({ start }) => String(start)}

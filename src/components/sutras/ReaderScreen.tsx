@@ -19,7 +19,7 @@ function ReaderLoader({ entry, typefaces }: Props): ReactElement {
   const t = useMessages(sutrasMessages);
   const { script } = useReadingChoices();
   const { value: sutra, ...pending } = useSutra(entry, script, typefaces[script]);
-  if (sutra) return <Reader entry={entry} sutra={sutra} borrowed={typefaces[script].borrowed} />;
+  if (sutra) return <Reader entry={entry} sutra={sutra} typeface={typefaces[script]} />;
   return (
     <Screen title={t(`texts.${entry.id}.name`)}>
       <Pending {...pending} />

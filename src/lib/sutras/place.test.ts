@@ -61,7 +61,7 @@ it('lists chapters with their first words, in the chosen script', () => {
     ['verse', '風來　風去', '风来　风去'],
   ]);
   expect(chaptersOf(text, 'Hans')).toEqual([
-    { start: 3, title: '云品', opening: '云起。' },
-    { start: 10, title: '风品', opening: '风来　风去' },
+    { start: 3, title: '云品', opening: '云起。…' },
+    { start: 10, title: '风品', opening: '风来　风去…' },
   ]);
 });

@@ -8,7 +8,7 @@ export interface Chapter {
   opening: string;
 }
 
-const OPENING_LENGTH = 40;
+const OPENING_LENGTH = 16;
 
 /** The index of the line or chapter that holds an offset. */
 export function indexAtOffset(parts: readonly Pick<Span, 'start'>[], offset: number): number {
@@ -50,6 +50,6 @@ export function chaptersOf({ body, blocks }: Sutra, script: Script): Chapter[] {
   return blocks.flatMap((block, i) => {
     if (block.kind !== 'heading') return [];
     const opening = Array.from(textOf(blocks[i + 1])).slice(0, OPENING_LENGTH);
-    return { start: block.start, title: textOf(block), opening: opening.join('') };
+    return { start: block.start, title: textOf(block), opening: `${opening.join('')}…` };
   });
 }

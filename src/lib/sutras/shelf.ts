@@ -19,6 +19,8 @@ export type FaceRole = 'body' | 'bold' | 'spare';
 export interface Typeface {
   /** The characters to set in the spare face. */
   borrowed: string;
+  /** The characters that neither typeface has, which are left to the system. */
+  lacking: string;
   files: () => Record<FaceRole, number>;
 }
 
