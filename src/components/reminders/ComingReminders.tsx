@@ -42,13 +42,14 @@ const ReminderRow = memo(function ReminderRow({
             date: isThisYear ? w.monthDay(fireDate) : w.date(fireDate, 'short'),
             weekday: w.weekday(fireDate, 'short'),
           })}
+          <Text variant="secondary" tone="soft">{` ${w.time(time)}`}</Text>
         </Text>
-        <Text variant="secondary" tone="soft">
-          {w.time(time)}
+        <Text variant="secondary" tone="soft" className="shrink">
+          {title}
         </Text>
       </View>
-      <Text variant="secondary" tone="soft" face="system">
-        {`${title} · ${reasons}`}
+      <Text variant="label" tone="faint" face="system">
+        {reasons}
       </Text>
     </Tap>
   );

@@ -117,10 +117,8 @@ function Understood({ control }: Props): ReactElement | null {
     day === 30 && t('form.shortNote'),
   ];
   return (
-    <View aria-live="polite" className="rounded-cell bg-tint px-4 py-3">
-      <Text bold tone="accent">
-        {t('form.yearly', { lunar: w.lunarDate({ month, day }) })}
-      </Text>
+    <View aria-live="polite" className="rounded-cell bg-well px-4 py-3">
+      <Text bold>{t('form.yearly', { lunar: w.lunarDate({ month, day }) })}</Text>
       <Text variant="secondary" tone="soft">
         {lines.filter(Boolean).join('\n')}
       </Text>

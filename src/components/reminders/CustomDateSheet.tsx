@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, ConfirmSheet, Sheet } from '@/components/ui';
+import { Button, Sheet, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useObservances } from '@/hooks/useReminders';
 import { customDateKey, type CustomDate } from '@/lib/reminders';
@@ -35,36 +35,37 @@ export function CustomDateSheet({ saved, onClose }: Props): ReactElement {
     onClose();
   });
 
-  function remove(date: CustomDate): void {
-    deleteCustomDate(date);
+  function confirm(): void {
+    if (saved && question === 'delete') deleteCustomDate(saved);
     onClose();
   }
+
+  // Asked in place, since iOS cannot close two stacked sheets at once.
+  const footer = question ? (
+    <>
+      <Text role="alert" aria-live="polite" bold className="pt-2 text-center">
+        {t(`form.question.${question}`)}
+      </Text>
+      <Button
+        kind="danger"
+        label={question === 'delete' ? common('delete') : t('form.discard')}
+        onPress={confirm}
+      />
+      <Button kind="quiet" label={common('cancel')} onPress={() => setQuestion(undefined)} />
+    </>
+  ) : (
+    <Button label={common('save')} onPress={save} />
+  );
 
   return (
     <Sheet
       title={t(saved ? 'custom.edit' : 'custom.add')}
       onClose={formState.isDirty ? () => setQuestion('discard') : onClose}
-      footer={<Button label={common('save')} onPress={save} />}
+      footer={footer}
     >
       <CustomDateFields control={control} />
-      {saved && (
+      {saved && !question && (
         <Button kind="danger" label={common('delete')} onPress={() => setQuestion('delete')} />
-      )}
-      {question === 'discard' && (
-        <ConfirmSheet
-          title={t('form.discardTitle')}
-          body={t('form.discardBody')}
-          confirm={{ label: t('form.discard'), onPress: onClose }}
-          onClose={() => setQuestion(undefined)}
-        />
-      )}
-      {question === 'delete' && saved && (
-        <ConfirmSheet
-          title={t('form.deleteTitle')}
-          body={t('form.deleteBody', { label: saved.label })}
-          confirm={{ label: common('delete'), onPress: () => remove(saved) }}
-          onClose={() => setQuestion(undefined)}
-        />
       )}
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function LunarDaysCard(): ReactElement {
               label={w.lunarDay(day)}
               on={on}
               onPress={() => chooseMonthlyDay(day, !on)}
-              className={inPairs ? 'grow basis-2/5' : 'flex-1 !px-0'}
+              className={inPairs ? 'grow basis-2/5' : 'flex-1 pl-0 pr-0'}
             />
           );
         })}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Banner, RowGroup, Screen, Skeleton } from '@/components/ui';
+import { RowGroup, Screen, Skeleton } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useSaved } from '@/hooks/useSaved';
 import { reminderNoticesMessages } from '@/locales/reminderNotices';
-import { remindersMessages } from '@/locales/reminders';
 import { notificationsStore } from '@/stores/notifications';
 import { remindersStore } from '@/stores/reminders';
+import { BrowserBanner, ExportRow } from './CalendarExport';
 import { ComingReminders } from './ComingReminders';
 import { CustomDates } from './CustomDates';
 import { DeliveryBanners } from './DeliveryBanners';
@@ -16,24 +16,20 @@ import { TestRow } from './TestRow';
 import { Timing } from './Timing';
 
 function Reminders(): ReactElement {
-  const t = useMessages(remindersMessages);
   const canNotify = useStore(notificationsStore, ({ status }) => status !== 'unavailable');
   return (
     <>
-      {!canNotify && (
-        <Banner
-          icon="notifications-off-outline"
-          title={t('browser.title')}
-          body={t('browser.body')}
-        />
-      )}
+      {!canNotify && <BrowserBanner />}
       <DeliveryBanners />
       <LunarDaysCard />
+      <Timing />
       <CustomDates />
       <FastDays />
-      <Timing />
       <ComingReminders />
-      <RowGroup className="mt-2">{canNotify && <TestRow />}</RowGroup>
+      <RowGroup className="mt-2">
+        {canNotify && <TestRow />}
+        <ExportRow />
+      </RowGroup>
     </>
   );
 }

@@ -41,13 +41,16 @@ const isMissed = ({ instant }: TimedReminder): boolean => instant < Date.now() -
 
 function wantedUnder(circumstances: Circumstances, limit: number): TimedReminder[] {
   const { observances, language, exact, now, zone } = circumstances;
-  return planReminders({ ...observances, now, limit })
-    .map((reminder) => ({
-      ...wordReminder(reminder, language),
-      instant: instantOf(reminder.fireAt, zone),
-      exact,
-    }))
-    .filter(isAhead);
+  const wanted = planReminders({ ...observances, now, limit }).map((reminder) => ({
+    ...wordReminder(reminder, language),
+    instant: instantOf(reminder.fireAt, zone),
+    exact,
+  }));
+  const [first] = wanted;
+  // In a repeated hour, a time that is ahead on the clock may have fired already.
+  return !first || isAhead(first)
+    ? wanted
+    : wantedUnder({ ...circumstances, now: first.fireAt }, limit);
 }
 
 /**
