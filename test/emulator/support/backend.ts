@@ -1,9 +1,11 @@
 import { appendFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
+
 import { startBackend } from '../../../dev/backend';
 import type { Mail } from '../../../dev/backend/mailSink';
-import { shiftedProject } from '../../../dev/backend/project';
+import { emulatorProject, shiftedProject } from '../../../dev/backend/project';
 
 const PORT_SHIFT = 1000;
 const MAIL_FILE = path.resolve(__dirname, '../../../.cache/test-mail.jsonl');
@@ -19,6 +21,23 @@ export function startTestBackend() {
     portShift: PORT_SHIFT,
     onMail: (mail) => appendFileSync(MAIL_FILE, `${JSON.stringify(mail)}\n`),
   });
+}
+
+/** Where the tests' backend answers a request that the dev entry's build makes. */
+export function testUrlOf(address: string) {
+  const url = new URL(address);
+  url.port = String(Number(url.port) + PORT_SHIFT);
+  return url.href;
+}
+
+export function isForBackend({ port }: URL) {
+  return Object.values(emulatorProject.emulators.ports).includes(Number(port));
+}
+
+export async function routeToTestBackend(page: Page) {
+  await page.route(isForBackend, (route) =>
+    route.continue({ url: testUrlOf(route.request().url()) }),
+  );
 }
 
 export function mailsTo(address: string): Mail[] {

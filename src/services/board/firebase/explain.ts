@@ -1,6 +1,3 @@
-import { FirebaseError } from 'firebase/app';
-import type { FunctionsError } from 'firebase/functions';
-
 import { BoardError, type BoardErrorCode, refusalSchema } from '@/lib/board';
 
 const CODES: Partial<Record<string, BoardErrorCode>> = {
@@ -21,13 +18,9 @@ const CODES: Partial<Record<string, BoardErrorCode>> = {
 /** Whatever has no reason of its own is the network's fault or the server's, and worth a retry. */
 export function explain(error: unknown): BoardError {
   if (error instanceof BoardError) return error;
-  if (!(error instanceof FirebaseError)) return new BoardError('unreachable');
-
-  const refusal = refusalSchema.safeParse((error as FunctionsError).details).data;
-  return new BoardError(
-    refusal?.reason ?? CODES[error.code] ?? 'unreachable',
-    refusal?.waitSeconds,
-  );
+  const { code = '', details } = error as { code?: string; details?: unknown };
+  const refusal = refusalSchema.safeParse(details).data;
+  return new BoardError(refusal?.reason ?? CODES[code] ?? 'unreachable', refusal?.waitSeconds);
 }
 
 /** The rules give no reason for a refusal. This yields undefined for one, so it can be looked into. */
