@@ -12,3 +12,4 @@ export * from './pardon';
 export * from './paths';
 export * from './pengzu';
 export * from './record';
+export * from './search';

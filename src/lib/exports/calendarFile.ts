@@ -18,6 +18,9 @@ type Component = [name: string, properties: Property[], components: Component[]]
 
 const TIMED_EVENT_MINUTES = 15;
 
+// A line holds 75 bytes, and ical.js does not count the space that continues one.
+ICAL.foldLength = 74;
+
 function property(name: string, type: string, value: string): Property {
   return [name, {}, type, value];
 }

@@ -1,0 +1,4 @@
+export * from './anniversaries';
+export * from './catalogue';
+export * from './days';
+export * from './filters';
