@@ -8,6 +8,8 @@ import { dreamsMessages } from '@/locales/dreams';
 import { useLanguage } from '@/providers/LanguageProvider';
 import { DreamCard } from './DreamCard';
 
+const CARDS_IN_VIEW = 6;
+
 export function CategoryScreen({ category }: { category: DreamCategory }): ReactElement {
   const t = useMessages(dreamsMessages);
   const common = useMessages(commonMessages);
@@ -18,6 +20,7 @@ export function CategoryScreen({ category }: { category: DreamCategory }): React
       <FlatList
         tabIndex={0}
         data={entries}
+        initialNumToRender={CARDS_IN_VIEW}
         keyExtractor={(entry) => String(entry.id)}
         renderItem={({ item }) => <DreamCard entry={item} />}
         ListFooterComponent={<Footnote>{common('folkCustom')}</Footnote>}
