@@ -7,12 +7,12 @@ import { useWording } from '@/hooks/useWording';
 import { BRANCHES, type IsoDate } from '@/lib/calendar';
 import { readDraft } from '@/lib/fortune/birthDraft';
 import { isLateZi, SEXES, type BirthTime } from '@/lib/fortune/profile';
-import { isNearSpring } from '@/lib/fortune/springYear';
 import { summerTimeRegion } from '@/lib/fortune/summerTime';
 import { birthMessages } from '@/locales/birth';
 import { fortuneNamesMessages } from '@/locales/fortuneNames';
 import { BirthDateFields, type DraftProps } from './BirthDateFields';
-import { birthHourName, springMoment } from './birthWording';
+import { birthHourName } from './birthWording';
+import { SpringHint } from './SpringHint';
 
 type Hour = Omit<BirthTime, 'birthSolar'>;
 
@@ -53,7 +53,6 @@ function HourField({ draft, onChange }: DraftProps): ReactElement {
 
 function TimeHints({ birthSolar }: { birthSolar: IsoDate }): ReactElement {
   const t = useMessages(birthMessages);
-  const w = useWording();
   const region = summerTimeRegion(birthSolar);
   return (
     <>
@@ -64,13 +63,7 @@ function TimeHints({ birthSolar }: { birthSolar: IsoDate }): ReactElement {
           body={t(`summerTime.${region}`)}
         />
       )}
-      {isNearSpring(birthSolar) && (
-        <Banner
-          icon="leaf-outline"
-          title={t('spring.title')}
-          body={t('spring.body', springMoment({ birthSolar }, w))}
-        />
-      )}
+      <SpringHint birthSolar={birthSolar} />
     </>
   );
 }

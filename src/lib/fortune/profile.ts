@@ -19,8 +19,8 @@ export type Sex = (typeof SEXES)[number];
 
 export const labelSchema = z.string().check(
   z.overwrite(tidyLine),
-  z.refine((label) => label !== '', 'emptyLabel'),
-  z.refine((label) => lengthOf(label) <= LONGEST_LABEL, 'longLabel'),
+  z.refine((label) => label !== ''),
+  z.refine((label) => lengthOf(label) <= LONGEST_LABEL),
 );
 
 export const birthSchema = z.object({

@@ -1,0 +1,2 @@
+export { FortuneScreen } from './FortuneScreen';
+export { EditProfileScreen, NewProfileScreen } from './ProfileScreens';
