@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HourList } from '@/components/almanac/HourList';
 import { DateTitle } from '@/components/calendar/DateTitle';
+import { ShareDayButtons } from '@/components/dates/ShareDayButtons';
 import { Banner, Footnote, IconButton, Screen, Section, type Action } from '@/components/ui';
 import { WhyHost } from '@/components/why/WhyHost';
 import { useLayout } from '@/hooks/useLayout';
@@ -68,6 +69,7 @@ export function DayScreen({ date }: { date: IsoDate }): ReactElement {
           <SpiritRows record={record} />
         </DoubleRule>
         <Footnote>{t('tapToLearn')}</Footnote>
+        <ShareDayButtons key={date} date={date} />
         <Section title={t('hours')}>
           <HourGrid record={record} />
           <HourList record={record} />

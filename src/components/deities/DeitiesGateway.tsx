@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/useNow';
 import { useWording } from '@/hooks/useWording';
 import { nextDeityDay } from '@/lib/almanac';
 import { moreMessages } from '@/locales/more';
+import { capitalised } from '@/locales/wording';
 
 export function DeitiesGateway(): ReactElement {
   const t = useMessages(moreMessages);
@@ -20,7 +21,7 @@ export function DeitiesGateway(): ReactElement {
       title={t('deities.title')}
       line={
         next
-          ? dotted(next.deities[0].name[w.language], w.relativeDay(next.date, today))
+          ? dotted(capitalised(w.relativeDay(next.date, today)), next.deities[0].name[w.language])
           : t('deities.ahead')
       }
     />

@@ -21,13 +21,17 @@ export function Pager({
   const [width, setWidth] = useState(0);
   const [moving, setMoving] = useState(false);
   const offset = useSharedValue(0);
+  const dragged = useSharedValue(false);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-2 * SLOP, 2 * SLOP])
-    .onStart(() => setMoving(true))
+    .onStart(() => {
+      setMoving(true);
+      dragged.set(true);
+    })
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, released) => {
       const step = -Math.sign(translationX);
@@ -41,26 +45,31 @@ export function Pager({
     });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View
-        className="swipe-area flex-1 overflow-hidden"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <Animated.View style={[{ flex: 1 }, sliding]}>
-          {(moving ? [page - 1, page, page + 1] : [page]).filter(hasPage).map((shown) => (
-            <View
-              key={shown}
-              aria-hidden={shown !== page}
-              className="absolute h-full w-full"
-              style={{ left: `${(shown - page) * 100}%` }}
-            >
-              {renderPage(shown)}
-            </View>
-          ))}
-        </Animated.View>
-        {/* Keeps the end of a drag from counting as a tap on what lies under it. */}
-        {moving && <View className="absolute inset-0" />}
-      </View>
-    </GestureDetector>
+    // A mouse drag ends in a click on whatever it began on.
+    <div
+      style={{ display: 'contents' }}
+      onPointerDownCapture={() => dragged.set(false)}
+      onClickCapture={(click) => dragged.get() && click.detail > 0 && click.stopPropagation()}
+    >
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View
+          className="swipe-area flex-1 overflow-hidden"
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <Animated.View style={[{ flex: 1 }, sliding]}>
+            {(moving ? [page - 1, page, page + 1] : [page]).filter(hasPage).map((shown) => (
+              <View
+                key={shown}
+                aria-hidden={shown !== page}
+                className="absolute h-full w-full"
+                style={{ left: `${(shown - page) * 100}%` }}
+              >
+                {renderPage(shown)}
+              </View>
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </div>
   );
 }
