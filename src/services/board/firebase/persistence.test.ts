@@ -11,6 +11,7 @@ jest.mock('firebase/app', () => jest.requireActual('@firebase/app'));
 jest.mock('firebase/auth', () => jest.requireActual('@firebase/auth'));
 
 it('restores a sign-in from AsyncStorage while offline, and removes it on signing out', async () => {
+  jest.useFakeTimers();
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   const key = 'firebase:authUser:key:[DEFAULT]';
   const stsTokenManager = { refreshToken: 'refresh', accessToken: 'access', expirationTime: 1 };
