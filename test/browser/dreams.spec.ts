@@ -8,7 +8,7 @@ const keywordsOn = (page) => page.getByRole('article').getByRole('heading');
 
 test('answers a sentence in the language of the app, and keeps it private', async ({ page }) => {
   await openApp(page, '/dreams');
-  const field = page.getByRole('textbox', { name: '你夢見了什麼？' });
+  const field = page.getByRole('textbox', { name: '您夢見了什麼？' });
   await field.fill('昨晚梦见被蛇咬了');
   await expect(keywordsOn(page)).toHaveText(['被蛇咬', '蛇']);
   await expect(page.getByRole('article').first().getByText('吉', { exact: true })).toBeVisible();
@@ -56,7 +56,7 @@ test('browses a category to its end and comes back', async ({ page }) => {
   await expect(keywordsOn(page).first()).toHaveText('树');
   await page.getByRole('heading', { name: '灵芝' }).scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: '返回' }).click();
-  await expect(page.getByRole('textbox', { name: '你梦见了什么？' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: '您梦见了什么？' })).toBeVisible();
 });
 
 test('gives a way home from a link to no category', async ({ page }) => {
