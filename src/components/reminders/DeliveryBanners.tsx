@@ -12,6 +12,8 @@ import { changeReminders } from '@/stores/reminderChanges';
 import { remindersStore } from '@/stores/reminders';
 import { NotificationsOffBanner } from './ReminderLinks';
 
+const MOST_NAMED = 3;
+
 /** Whatever stands between the settings and a reminder that arrives on time. */
 export function DeliveryBanners(): ReactElement {
   const t = useMessages(remindersMessages);
@@ -20,6 +22,7 @@ export function DeliveryBanners(): ReactElement {
   const { failed, allowed, exact, refused } = useStore(notificationsStore);
   const isWanted = useReminderHealth() !== 'off';
   const isSalvaged = useSaved(remindersStore).status === 'salvaged';
+  const named = w.list(refused.slice(0, MOST_NAMED).map((date) => w.date(date, 'short')));
   const retry = { label: common('retry'), onPress: syncNotifications };
   return (
     <>
@@ -44,7 +47,7 @@ export function DeliveryBanners(): ReactElement {
         <Banner
           icon="alert-circle-outline"
           title={t('refused.title', { count: refused.length })}
-          body={t('refused.body', { count: refused.length, date: w.date(refused[0]) })}
+          body={t('refused.body', { dates: refused.length > MOST_NAMED ? `${named}…` : named })}
           action={retry}
         />
       )}

@@ -16,7 +16,12 @@ export function LunarDaysCard(): ReactElement {
   const inPairs = useLayout().narrow || w.language === 'en';
   return (
     <Card>
-      <SwitchRow label={t('lunar.title')} on={enabled} onChange={switchLunarReminders} />
+      <SwitchRow
+        variant="heading"
+        label={t('lunar.title')}
+        on={enabled}
+        onChange={switchLunarReminders}
+      />
       <View
         role="group"
         aria-label={t('lunar.days')}
