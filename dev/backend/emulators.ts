@@ -30,6 +30,7 @@ function followLines(file: string, onLine: (line: string) => void): () => void {
 export async function startEmulators(
   { options }: Required<BoardProject>,
   folder: string,
+  onNotice: (line: string) => void,
 ): Promise<() => Promise<void>> {
   // A file, since a pipe would break if this process died, and the CLI would leave Java running.
   const logFile = path.join(folder, 'emulators.log');
@@ -54,7 +55,7 @@ export async function startEmulators(
     const stopFollowing = followLines(logFile, (line) => {
       if (line.includes('Running script')) resolve(null);
       else if (/^Error:|Failed to load function/.test(line)) resolve(line);
-      else if (/To reset the password|"severity":"ERROR"/.test(line)) console.log(line);
+      else if (/To reset the password|"severity":"ERROR"/.test(line)) onNotice(line);
     });
     void closed.then(stopFollowing).then(() => resolve(`see ${logFile}`));
   });

@@ -16,6 +16,8 @@ interface BackendOptions {
   /** Moves every port, so that two backends can run at once. */
   portShift?: number;
   onMail?: (mail: Mail) => void;
+  /** Gets password-reset links, and the errors that functions log. */
+  onNotice?: (line: string) => void;
 }
 
 /** Starts the board's server side on this computer: the Firebase emulators and a mail sink. */
@@ -23,6 +25,7 @@ export async function startBackend({
   samples,
   portShift = 0,
   onMail = printMail,
+  onNotice = console.log,
 }: BackendOptions): Promise<{ stop(): Promise<void> }> {
   for (const [command, name] of Object.entries(TOOLS)) {
     if (!(await which(command, { nothrow: true }))) {
@@ -39,7 +42,7 @@ export async function startBackend({
     await Promise.all(stops.map((stopOne) => stopOne()));
   };
   try {
-    stops.push(await startEmulators(project, await stageProject(project, mailPort)));
+    stops.push(await startEmulators(project, await stageProject(project, mailPort), onNotice));
     if (samples) console.log(`The message board is ready. ${await addSamples(new Admin(project))}`);
   } catch (error) {
     await stop();

@@ -19,6 +19,7 @@ export function startTestBackend() {
   return startBackend({
     samples: false,
     portShift: PORT_SHIFT,
+    onNotice: () => {},
     onMail: (mail) => appendFileSync(MAIL_FILE, `${JSON.stringify(mail)}\n`),
   });
 }

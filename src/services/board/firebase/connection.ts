@@ -18,8 +18,8 @@ import { BoardError, type CallName, FUNCTIONS_REGION, type RequestOf } from '@/l
 import type { BoardProject } from '../project';
 import { persistence } from './persistence';
 
-// A warning quotes the failed request, with the member's text in it.
-setLogLevel('error');
+// Its log quotes each failed request, with the member's text in it.
+setLogLevel('silent');
 
 export class Connection {
   readonly auth: Auth;
