@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { COLUMN, Icon, IconButton, Tap } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useSaved } from '@/hooks/useSaved';
 import { openingTrack, titleOf } from '@/lib/player';
@@ -14,6 +15,10 @@ import { playerStore } from '@/stores/player/preferences';
 import { LimitButton, RepeatButton } from './ModeButtons';
 import { SeekBar } from './SeekBar';
 import { TrackHeading } from './TrackHeading';
+
+const TRANSPORT_WIDTH = 160;
+/** What the labels on either side need, at the standard text size, to break no word. */
+const MODE_LABELS_WIDTH = 96;
 
 function PlayButton(): ReactElement {
   const t = useMessages(playerMessages);
@@ -28,6 +33,29 @@ function PlayButton(): ReactElement {
     >
       <Icon name={action} tone="onAccent" size={30} />
     </Tap>
+  );
+}
+
+function Buttons(): ReactElement {
+  const t = useMessages(playerMessages);
+  const { contentWidth, scale } = useLayout();
+  const oneRow = contentWidth - TRANSPORT_WIDTH >= MODE_LABELS_WIDTH * scale;
+  const transport = (
+    <View className="flex-row items-center justify-center gap-1">
+      <IconButton icon="play-skip-back" label={t('previous')} onPress={previous} />
+      <PlayButton />
+      <IconButton icon="play-skip-forward" label={t('next')} onPress={next} />
+    </View>
+  );
+  return (
+    <View className="px-1 pt-1">
+      {!oneRow && transport}
+      <View className="flex-row items-center gap-1">
+        <RepeatButton />
+        {oneRow && transport}
+        <LimitButton />
+      </View>
+    </View>
   );
 }
 
@@ -53,13 +81,7 @@ export function ControlPanel(): ReactElement | null {
         <TrackHeading title={titleOf(track)} size="full" />
         <SeekBar key={track.path} track={track} />
       </View>
-      <View className="flex-row items-center gap-1 px-1 pt-1">
-        <RepeatButton />
-        <IconButton icon="play-skip-back" label={t('previous')} onPress={previous} />
-        <PlayButton />
-        <IconButton icon="play-skip-forward" label={t('next')} onPress={next} />
-        <LimitButton />
-      </View>
+      <Buttons />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { playbackStore } from '@/stores/player/playback';
 const MARKS = {
   waiting: { name: 'play-outline', tone: 'faint' },
   playing: { name: 'volume-high', tone: 'accent' },
-  paused: { name: 'pause', tone: 'accent' },
+  paused: { name: 'play', tone: 'accent' },
   unplayable: { name: 'alert-circle-outline', tone: 'caution' },
 } as const;
 
