@@ -17,7 +17,13 @@ export function Verse({ verse }: { verse: string }): ReactElement {
     return (
       <View className="gap-1.5">
         {lines.map((line) => (
-          <Text key={line} variant="secondary" face="serif">
+          <Text
+            key={line}
+            variant="secondary"
+            face="serif"
+            className="text-center"
+            style={{ letterSpacing: -0.25 }}
+          >
             {line}
           </Text>
         ))}

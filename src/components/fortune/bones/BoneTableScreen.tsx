@@ -13,8 +13,11 @@ import type { Wording } from '@/locales/wording';
 import { Highlight } from '../Highlight';
 import { SavedPeople } from '../SavedPeople';
 import { ScrollHere } from '../ScrollHere';
+import { useAfterFirstPaint } from '../useAfterFirstPaint';
 import { Verse } from '../Verse';
 import { weighingName, weightName } from './weightWording';
+
+const ROWS_IN_VIEW = 4;
 
 /** The reader's name on their row; with the hour unknown, on each row that it could be. */
 function markOn(qian: number, reader: BirthProfile, w: Wording): string | undefined {
@@ -61,6 +64,8 @@ function BoneTable({ first, everyone, opensAtReader }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [jumps, setJumps] = useState(Number(opensAtReader));
   const jumpTo = jumps > 0 && reader && weighBones(reader).least;
+  const whole = useAfterFirstPaint() || opensAtReader;
+  const entries = boneTable(w.language).slice(0, whole ? undefined : ROWS_IN_VIEW);
 
   function find(person: BirthProfile): void {
     setReader(person);
@@ -75,16 +80,18 @@ function BoneTable({ first, everyone, opensAtReader }: Props): ReactElement {
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="gap-2"
     >
-      {everyone.map((person) => (
-        <Chip
-          key={person.id}
-          role="radio"
-          face="system"
-          label={`${person.label} · ${weighingName(weighBones(person), w)}`}
-          on={person.id === reader?.id}
-          onPress={() => find(person)}
-        />
-      ))}
+      {[...everyone]
+        .sort((a, b) => Number(b === first) - Number(a === first))
+        .map((person) => (
+          <Chip
+            key={person.id}
+            role="radio"
+            face="system"
+            label={`${person.label} · ${weighingName(weighBones(person), w)}`}
+            on={person.id === reader?.id}
+            onPress={() => find(person)}
+          />
+        ))}
     </ScrollView>
   );
   const invitation = (
@@ -105,7 +112,7 @@ function BoneTable({ first, everyone, opensAtReader }: Props): ReactElement {
           {t('bones.ours')}
         </Text>
       </View>
-      {boneTable(w.language).map((entry) => (
+      {entries.map((entry) => (
         <Fragment key={entry.weightQian}>
           {entry.weightQian === jumpTo && <ScrollHere key={jumps} scroller={scroller} />}
           <BoneRow {...entry} mark={reader && markOn(entry.weightQian, reader, w)} />

@@ -16,7 +16,10 @@ import { useSaved } from '@/hooks/useSaved';
 import { commonMessages } from '@/locales/common';
 import { fortuneMessages } from '@/locales/fortune';
 import { profilesStore } from '@/stores/profiles';
+import { useAfterFirstPaint } from '../useAfterFirstPaint';
 import { PersonRow } from './PersonRow';
+
+const ROWS_IN_VIEW = 9;
 
 const GATEWAYS = [
   { name: 'zodiac', href: '/zodiac', gradient: 'zodiac' },
@@ -31,6 +34,7 @@ function addPerson(): void {
 function People(): ReactElement {
   const t = useMessages(fortuneMessages);
   const { status, value } = useSaved(profilesStore);
+  const painted = useAfterFirstPaint();
   if (status === 'loading') return <Skeleton />;
   if (value.profiles.length === 0) {
     return (
@@ -41,7 +45,7 @@ function People(): ReactElement {
   }
   return (
     <RowGroup>
-      {value.profiles.map((profile) => (
+      {value.profiles.slice(0, painted ? undefined : ROWS_IN_VIEW).map((profile) => (
         <PersonRow key={profile.id} profile={profile} />
       ))}
     </RowGroup>

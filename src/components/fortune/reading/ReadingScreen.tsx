@@ -12,6 +12,7 @@ import { fortuneNamesMessages } from '@/locales/fortuneNames';
 import { readingMessages } from '@/locales/reading';
 import { BoneCard } from '../bones/BoneCard';
 import { SavedPeople } from '../SavedPeople';
+import { useAfterFirstPaint } from '../useAfterFirstPaint';
 import { WhyButton } from '../WhyButton';
 import { BirthFacts } from './BirthFacts';
 import { SectorList, StarList } from './DirectionLists';
@@ -41,9 +42,13 @@ function Headline(shown: Shown): ReactElement {
         </View>
         <WhyButton title={t('trigram.title')} explain={() => explainTrigram(shown, w)} />
       </View>
-      <Text variant="secondary" tone="soft">
-        {[birthLine(profile, w), names(`sex.${profile.sex}`), yearAndSign].join(' · ')}
-      </Text>
+      <View className="flex-row flex-wrap gap-x-3">
+        {[birthLine(profile, w), `${names(`sex.${profile.sex}`)} · ${yearAndSign}`].map((facts) => (
+          <Text key={facts} variant="secondary" tone="soft" className="shrink">
+            {facts}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -55,6 +60,7 @@ function Reading({ profile }: { profile: BirthProfile }): ReactElement {
   const [chosenYear, setChosenYear] = useState(0);
   const reading = result.alternative?.springYear === chosenYear ? result.alternative : result;
   const shown = { profile, reading };
+  const painted = useAfterFirstPaint();
   return (
     <Screen
       dial
@@ -76,11 +82,15 @@ function Reading({ profile }: { profile: BirthProfile }): ReactElement {
         <ElementPanel {...shown} />
       </Card>
       <BoneCard profile={profile} result={result} />
-      <BirthFacts profile={profile} result={result} />
-      <SectorList kind="good" {...shown} />
-      <SectorList kind="bad" {...shown} />
-      <StarList {...shown} />
-      <Footnote>{`${common('folkCustom')} · ${t('private')}`}</Footnote>
+      {painted && (
+        <>
+          <BirthFacts profile={profile} result={result} />
+          <SectorList kind="good" {...shown} />
+          <SectorList kind="bad" {...shown} />
+          <StarList {...shown} />
+          <Footnote>{`${common('folkCustom')} · ${t('private')}`}</Footnote>
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { springMoment } from '@/components/profiles/birthWording';
 import { SpringHint } from '@/components/profiles/SpringHint';
-import { Banner, Segmented } from '@/components/ui';
+import { Banner, Chip } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
 import { possibleSpringYears } from '@/lib/fortune/springYear';
@@ -28,18 +29,25 @@ export function SpringNote({
         title={t('twoReadings.title')}
         body={t('twoReadings.body', moment)}
       />
-      <Segmented
-        label={t('twoReadings.label')}
-        options={years.map((year, position) => ({
-          value: String(year),
-          label: t(position === 0 ? 'twoReadings.before' : 'twoReadings.after', {
-            ...moment,
-            trigram: names(`trigram.${trigramOfYear(year, profile.sex)}`),
-          }),
-        }))}
-        value={String(reading.springYear)}
-        onChange={(year) => onChoose(Number(year))}
-      />
+      <View
+        role="radiogroup"
+        aria-label={t('twoReadings.label')}
+        className="flex-row flex-wrap gap-2"
+      >
+        {years.map((year, position) => (
+          <Chip
+            key={year}
+            role="radio"
+            className="grow"
+            label={t(position === 0 ? 'twoReadings.before' : 'twoReadings.after', {
+              ...moment,
+              trigram: names(`trigram.${trigramOfYear(year, profile.sex)}`),
+            })}
+            on={year === reading.springYear}
+            onPress={() => onChoose(year)}
+          />
+        ))}
+      </View>
     </>
   );
 }

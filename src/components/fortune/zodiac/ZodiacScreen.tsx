@@ -14,6 +14,7 @@ import { zodiacMessages } from '@/locales/zodiac';
 import { SavedPeople } from '../SavedPeople';
 import { ScrollHere } from '../ScrollHere';
 import { signGlyph } from '../signGlyph';
+import { useAfterFirstPaint } from '../useAfterFirstPaint';
 import { WhyButton } from '../WhyButton';
 import { MonthCard } from './MonthCard';
 import { SignPicker, YearPicker } from './Pickers';
@@ -67,6 +68,7 @@ function Zodiac(start: Start): ReactElement {
   const [sign, setSign] = useState(start.sign ?? signOf(branchOf(yearPillar(year))));
   const [jumps, setJumps] = useState(0);
   const scroller = useRef<ScrollView>(null);
+  const painted = useAfterFirstPaint();
   const today = useToday();
   const fortune = zodiacYear(year, sign, w.language);
   const thisMonth = fortune.months.find(({ spans }) =>
@@ -111,12 +113,13 @@ function Zodiac(start: Start): ReactElement {
         </Card>
       </Section>
       <Section title={t('months')} />
-      {fortune.months.map((month) => (
-        <Fragment key={month.month}>
-          {month === thisMonth && jumps > 0 && <ScrollHere key={jumps} scroller={scroller} />}
-          <MonthCard year={year} month={month} isNow={month === thisMonth} />
-        </Fragment>
-      ))}
+      {painted &&
+        fortune.months.map((month) => (
+          <Fragment key={month.month}>
+            {month === thisMonth && jumps > 0 && <ScrollHere key={jumps} scroller={scroller} />}
+            <MonthCard year={year} month={month} isNow={month === thisMonth} />
+          </Fragment>
+        ))}
       <Footnote>{`${common('folkCustom')} · ${t('ours')}`}</Footnote>
     </Screen>
   );
