@@ -3,7 +3,8 @@ const { version } = require('./package.json');
 const { ios: REASONS } = require('./src/locales/en/native.json');
 
 const APP_ID = 'app.sinan.almanac';
-const { SINAN_FIREBASE_CONFIG, SINAN_SENTRY_DSN } = process.env;
+const FIREBASE_CONFIG_JSON = process.env.SINAN_FIREBASE_CONFIG;
+const SENTRY_DSN = process.env.SINAN_SENTRY_DSN;
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -75,10 +76,10 @@ module.exports = {
     ],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     // The plugin uploads source maps, and fails a build that has no Sentry project.
-    ...(SINAN_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
+    ...(SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
-    sentryDsn: SINAN_SENTRY_DSN,
-    firebase: SINAN_FIREBASE_CONFIG ? JSON.parse(SINAN_FIREBASE_CONFIG) : undefined,
+    sentryDsn: SENTRY_DSN,
+    firebase: FIREBASE_CONFIG_JSON ? JSON.parse(FIREBASE_CONFIG_JSON) : undefined,
   },
 };

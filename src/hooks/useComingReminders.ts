@@ -9,23 +9,24 @@ import { useObservances } from './useReminders';
 
 interface ComingReminders {
   source: 'held' | 'planned';
-  /** Absent until the system has answered. */
-  reminders?: WordedReminder[];
+  first: WordedReminder[];
+  total: number;
+  isSyncing: boolean;
 }
 
-/** What the system holds or, where it can hold nothing, the plan. */
-export function useComingReminders(): ComingReminders {
+/** The first `count` of what the system holds or, where it can hold nothing, of the plan. */
+export function useComingReminders(count: number): ComingReminders {
   const { status, held } = useStore(notificationsStore);
   const observances = useObservances();
   const language = useLanguage();
   const now = useNow();
   return useMemo(() => {
-    if (status === 'syncing' && held.length === 0) return { source: 'held' };
-    if (status !== 'unavailable') return { source: 'held', reminders: held };
+    const isSyncing = status === 'syncing';
+    if (status !== 'unavailable') {
+      return { source: 'held', first: held.slice(0, count), total: held.length, isSyncing };
+    }
     const plan = planReminders({ ...observances, now, limit: PENDING_LIMITS.android });
-    return {
-      source: 'planned',
-      reminders: plan.map((reminder) => wordReminder(reminder, language)),
-    };
-  }, [status, held, observances, language, now]);
+    const first = plan.slice(0, count).map((reminder) => wordReminder(reminder, language));
+    return { source: 'planned', first, total: plan.length, isSyncing };
+  }, [status, held, observances, language, now, count]);
 }

@@ -2,10 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from '../../scripts/browser/chromium';
 
 const NEEDS_DEV_ENTRY = /(board|devEntry)[^/]*\.spec\.ts$/;
-const { SINAN_URL, SINAN_RELEASE_URL, SINAN_DEV_URL } = process.env;
+/** When set, the tests run against this server instead of the two exports. */
+const BASE_URL_OVERRIDE = process.env.SINAN_URL;
 
 export default defineConfig({
-  globalSetup: SINAN_URL ? undefined : './serveBuilds.ts',
+  globalSetup: BASE_URL_OVERRIDE ? undefined : './serveBuilds.ts',
   outputDir: '../../test-results',
   reporter: 'list',
   forbidOnly: true,
@@ -23,13 +24,13 @@ export default defineConfig({
     {
       name: 'release',
       testIgnore: NEEDS_DEV_ENTRY,
-      use: { baseURL: SINAN_URL ?? SINAN_RELEASE_URL },
+      use: { baseURL: BASE_URL_OVERRIDE ?? process.env.SINAN_RELEASE_URL },
     },
     {
       name: 'dev',
       testMatch: NEEDS_DEV_ENTRY,
       workers: 1,
-      use: { baseURL: SINAN_URL ?? SINAN_DEV_URL },
+      use: { baseURL: BASE_URL_OVERRIDE ?? process.env.SINAN_DEV_URL },
     },
   ],
 });

@@ -70,9 +70,14 @@ beforeEach(() => {
   });
 });
 
-it('lists translator, length and progress without loading a text or a font', async () => {
+it('lists translator, length and progress', async () => {
   await open('/sutras', 1510);
   expect(screen.getByRole('button', { name: /鳩摩羅什/ })).toHaveTextContent(/2,406 字50%/);
+});
+
+it('names the text read last on More, without loading a text or a font', async () => {
+  await open('/more', 1510);
+  expect(screen.getByText('上次讀到《金剛經》')).toBeOnTheScreen();
   expect(shelf.entries[0].load).not.toHaveBeenCalled();
   expect(JSON.stringify(loadAsync.mock.calls)).not.toContain('Reader');
 });

@@ -21,7 +21,16 @@ import { moreMessages } from '@/locales/more';
 import { APP_CONFIG } from '@/services/appConfig';
 
 const ICON = require('../../../assets/icons/icon.png') as number;
-const CREDITS = ['calendar', 'activities', 'deities', 'cities', 'writing', 'type'] as const;
+const CREDITS = [
+  'calendar',
+  'activities',
+  'deities',
+  'cities',
+  'dreams',
+  'writing',
+  'type',
+  'files',
+] as const;
 
 export function AboutScreen(): ReactElement {
   const t = useMessages(aboutMessages);

@@ -33,10 +33,10 @@ export function Spoon({ radius, bearing }: { radius: number; bearing: number }):
   return (
     <G transform={`rotate(${bearing}) scale(${radius / 57})`}>
       <Path
-        d="M-3-50a3 3 0 0 1 6 0C3-30 4-14 11-3C16 4 17 9 17 15C17 27 9 35 0 35S-17 27-17 15C-17 9-16 4-11-3C-4-14-3-30-3-50Z"
+        d="M0-52L3.2-46C3.8-40 2.2-34 2.4-20C2.5-12 4-8 8-4C12.5 1 14.5 7 14.5 15C14.5 28 8.5 37 0 37S-14.5 28-14.5 15C-14.5 7-12.5 1-8-4C-4-8-2.5-12-2.4-20C-2.2-34-3.8-40-3.2-46Z"
         fill={DIAL.spoon}
       />
-      <Ellipse cy={16} rx={11.5} ry={14} fill={DIAL.spoonHollow} />
+      <Ellipse cy={17} rx={10.5} ry={15.5} fill={DIAL.spoonHollow} />
       <Path
         d="M-7 10C-9 16-7 22-3 25"
         fill="none"

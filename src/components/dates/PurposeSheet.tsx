@@ -88,7 +88,7 @@ function Groups(choosing: Choosing): ReactElement {
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-3 pb-4"
+      contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 16 }}
       renderItem={({ item: { name, purposes } }) => (
         <Section title={name === 'common' ? t('purpose.common') : w.names.category[name]}>
           <Tiles purposes={purposes} {...choosing} />
@@ -111,7 +111,7 @@ function Matches({
       data={purposes}
       keyExtractor={(purpose) => purpose}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-1 pb-4"
+      contentContainerStyle={{ paddingHorizontal: 4, paddingBottom: 16 }}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         ambiguous ? (

@@ -64,27 +64,27 @@ function NoReminders(): ReactElement {
 
 export function ComingReminders(): ReactElement {
   const t = useMessages(remindersMessages);
-  const { source, reminders } = useComingReminders();
   const [showsAll, setShowsAll] = useState(false);
   // The button answers at once; a year of rows follows.
   const shown = useDeferredValue(showsAll ? Infinity : SHOWN_AT_FIRST);
+  const { source, first, total, isSyncing } = useComingReminders(shown);
   const title = t(`list.${source}`);
 
-  if (!reminders?.length) {
-    return <Section title={title}>{reminders ? <NoReminders /> : <Skeleton />}</Section>;
+  if (total === 0) {
+    return <Section title={title}>{isSyncing ? <Skeleton /> : <NoReminders />}</Section>;
   }
   const count = (
     <Text variant="label" tone="faint">
-      {t('list.count', { count: reminders.length })}
+      {t('list.count', { count: total })}
     </Text>
   );
   return (
     <Section title={title} aside={count}>
       <RowGroup role="group" aria-label={title}>
-        {reminders.slice(0, shown).map((reminder) => (
+        {first.map((reminder) => (
           <ReminderRow key={reminder.id} {...reminder} />
         ))}
-        {reminders.length > SHOWN_AT_FIRST && (
+        {total > SHOWN_AT_FIRST && (
           <Button
             kind="plain"
             icon={showsAll ? 'chevron-up' : 'chevron-down'}

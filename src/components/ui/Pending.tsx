@@ -30,7 +30,7 @@ export function lazyScreen<Props extends object>(
     const { value: Loaded, ...pending } = useLazy(source);
     if (Loaded) return <Loaded {...props} />;
     return (
-      <Screen title={null} tab={tab}>
+      <Screen title={null} tab={tab} dial={false}>
         <Pending {...pending} />
       </Screen>
     );

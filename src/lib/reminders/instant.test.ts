@@ -1,4 +1,7 @@
-import { instantOf } from '.';
+import { DateTime } from 'luxon';
+import { addDays } from '../calendar';
+import { range } from '../numbers';
+import { instantsIn } from '.';
 
 it.each([
   ['an ordinary morning', 'Asia/Taipei', '2025-01-28T07:00', '2025-01-27T23:00Z'],
@@ -19,5 +22,15 @@ it.each([
   ['the morning after a repeat', 'Europe/Berlin', '2025-10-26T07:00', '2025-10-26T06:00Z'],
   ['a half-hour gap', 'Australia/Lord_Howe', '2025-10-05T02:10', '2025-10-04T15:30Z'],
 ])('places %s', (_, zone, clock, utc) => {
-  expect(new Date(instantOf(clock, zone))).toEqual(new Date(utc));
+  expect(new Date(instantsIn(zone)(clock))).toEqual(new Date(utc));
 });
+
+it.each(['America/Santiago', 'Africa/Casablanca', 'Pacific/Auckland', 'Europe/London'])(
+  'agrees with luxon on every morning of a year in %s',
+  (zone) => {
+    const mornings = range(0, 365).map((day) => `${addDays('2025-01-01', day)}T07:00`);
+    expect(mornings.map(instantsIn(zone))).toEqual(
+      mornings.map((clock) => DateTime.fromISO(clock, { zone }).toMillis()),
+    );
+  },
+);

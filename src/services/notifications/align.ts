@@ -1,6 +1,6 @@
 import type { IsoDate, WallClock } from '@/lib/calendar';
 import type { Language } from '@/lib/language';
-import { instantOf, occasionsFrom, planReminders, type Observances } from '@/lib/reminders';
+import { instantsIn, occasionsFrom, planReminders, type Observances } from '@/lib/reminders';
 import { wordReminder } from '@/locales/reminderWording';
 import type { PendingQueue, TimedReminder } from './types';
 
@@ -41,9 +41,10 @@ const isMissed = ({ instant }: TimedReminder): boolean => instant < Date.now() -
 
 function wantedUnder(circumstances: Circumstances, limit: number): TimedReminder[] {
   const { observances, language, exact, now, zone } = circumstances;
+  const instantOf = instantsIn(zone);
   const wanted = planReminders({ ...observances, now, limit }).map((reminder) => ({
     ...wordReminder(reminder, language),
-    instant: instantOf(reminder.fireAt, zone),
+    instant: instantOf(reminder.fireAt),
     exact,
   }));
   const [first] = wanted;

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { dotted, lunarDateOf } from '@/components/almanac/phrases';
 import { DateColumn } from '@/components/calendar/DateColumn';
 import { openDay } from '@/components/calendar/dayLink';
-import { Card, Icon, Tag, Tap, Text } from '@/components/ui';
+import { Card, Icon, Tag, Tap, Text, type TypeChoice } from '@/components/ui';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useToday } from '@/hooks/useNow';
 import { useWording } from '@/hooks/useWording';
 import { solarParts } from '@/lib/calendar';
-import { isJoint, type Candidate, type FinderQuery } from '@/lib/finder';
+import { isJoint, type Candidate, type FinderQuery, type Reason } from '@/lib/finder';
 import { datesMessages } from '@/locales/dates';
 import { setShortlisted } from '@/stores/finder';
 import { hourLines } from '../dayWords';
@@ -29,14 +29,23 @@ const LINES = {
   hours: { icon: 'time-outline', iconTone: 'faint', tone: 'soft' },
 } as const;
 
-function Line({ kind, words }: { kind: keyof typeof LINES; words: string }): ReactElement {
+/** A profile's name may hold characters that the bundled fonts lack. */
+function faceFor(reason: Reason): TypeChoice['face'] {
+  return 'people' in reason && reason.people.some(({ label }) => label) ? 'system' : 'sans';
+}
+
+function Line({
+  kind,
+  words,
+  face,
+}: { kind: keyof typeof LINES; words: string } & Pick<TypeChoice, 'face'>): ReactElement {
   const { icon, iconTone, tone } = LINES[kind];
   return (
     <View className="flex-row gap-1.5">
       <View className="justify-center" style={{ height: 24 * useLayout().scale }}>
         <Icon name={icon} tone={iconTone} size={18} />
       </View>
-      <Text variant="secondary" face="system" tone={tone} bold={kind === 'flag'} className="flex-1">
+      <Text variant="secondary" face={face} tone={tone} bold={kind === 'flag'} className="flex-1">
         {words}
       </Text>
     </View>
@@ -56,11 +65,16 @@ function Judgement({ candidate, query }: Props): ReactElement {
         <Tag label={scoreWords(score, w)} tone={flagged || score <= 0 ? 'text' : 'accent'} />
         {saysWhich && <Tag tone="jade" label={verdict('suitable', matched, w)} />}
         {brief.map((reason, position) => (
-          <Tag key={position} face="system" label={reasonWords(reason, w)} />
+          <Tag key={position} face={faceFor(reason)} label={reasonWords(reason, w)} />
         ))}
       </View>
       {warnings.map((reason, position) => (
-        <Line key={position} kind={reason.flag ? 'flag' : 'note'} words={reasonWords(reason, w)} />
+        <Line
+          key={position}
+          kind={reason.flag ? 'flag' : 'note'}
+          face={faceFor(reason)}
+          words={reasonWords(reason, w)}
+        />
       ))}
       {harmless ? <Line kind={checked ? 'clear' : 'unchecked'} words={harmless} /> : null}
       <Line kind="hours" words={hourLines(hours, w).join('\n')} />
@@ -79,6 +93,7 @@ export const CandidateCard = memo(function CandidateCard({
   const { date, record } = props.candidate;
   const { year } = solarParts(date);
   const otherYear = year !== solarParts(useToday()).year && w.year(year);
+  const [lunar, pillar] = [lunarDateOf(record, w), w.pillar(record.dayGZ, 'day')];
 
   return (
     <Card>
@@ -94,8 +109,13 @@ export const CandidateCard = memo(function CandidateCard({
                 )}
               </Text>
             )}
+            {!stacked && otherYear ? (
+              <Text variant="label" tone="accent" bold>
+                {otherYear}
+              </Text>
+            ) : null}
             <Text variant="value">
-              {dotted(!stacked && otherYear, lunarDateOf(record, w), w.pillar(record.dayGZ, 'day'))}
+              {w.language === 'en' ? `${lunar}\n${pillar}` : dotted(lunar, pillar)}
             </Text>
           </View>
           {listing === 'avoid' ? (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignSheet } from '@/components/profiles/SignSheet';
-import { Chip, Icon, Tap, Text } from '@/components/ui';
+import { Chip, Icon, IconButton, Tap, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useSaved } from '@/hooks/useSaved';
 import { useWording } from '@/hooks/useWording';
@@ -64,19 +64,29 @@ export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
         {hidden > 0 && (
           <Chip opens label={t('people.more', { hidden })} onPress={() => setUnfolded(true)} />
         )}
-        <Chip
-          icon="add"
-          label={t('people.addSign')}
-          spokenAs={t('people.addSignSpoken')}
-          onPress={() => setSheet('sign')}
-        />
-        {profiles.length === 0 && (
-          <Chip
-            icon="add"
-            label={t('people.addProfile')}
-            spokenAs={t('people.addProfileSpoken')}
-            onPress={() => router.navigate('/profile/new?then=back')}
-          />
+        {profiles.length > 0 ? (
+          <View className="self-center rounded-full bg-well">
+            <IconButton
+              icon="add"
+              label={t('people.addSignSpoken')}
+              onPress={() => setSheet('sign')}
+            />
+          </View>
+        ) : (
+          <>
+            <Chip
+              icon="add"
+              label={t('people.addSign')}
+              spokenAs={t('people.addSignSpoken')}
+              onPress={() => setSheet('sign')}
+            />
+            <Chip
+              icon="add"
+              label={t('people.addProfile')}
+              spokenAs={t('people.addProfileSpoken')}
+              onPress={() => router.navigate('/profile/new?then=back')}
+            />
+          </>
         )}
       </View>
       {sheet === 'sign' && (
