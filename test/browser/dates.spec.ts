@@ -170,7 +170,7 @@ test('each search by range gives a table that can be narrowed and saved', async 
     每日宜忌: /宜：嫁娶.*忌：/,
     節氣時刻: /2月19日.*雨水12:13/,
     事項吉日: '宜嫁娶',
-    神明誕辰: '彌勒佛聖誕',
+    神明聖誕: '彌勒佛聖誕',
     胎神方位: '占門棲房內東',
     節日與天赦日: '春節',
     每日沖煞: '狗7、67正南',
