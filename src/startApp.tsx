@@ -4,10 +4,12 @@ import { registerRootComponent } from 'expo';
 import type { Services } from '@/providers/ServicesProvider';
 import { startCrashReports } from '@/services/crashReports';
 import { holdSplash } from '@/services/splash';
+import { registerWidgets } from '@/widget/registerWidgets';
 import { Root } from './Root';
 
 export function startApp(services: Partial<Services>): void {
   startCrashReports();
   void holdSplash();
+  registerWidgets();
   registerRootComponent(() => <Root services={services} />);
 }

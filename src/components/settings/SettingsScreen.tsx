@@ -5,6 +5,7 @@ import { CompassSourceSection } from '@/components/compass/CompassSourceSection'
 import { NotificationsOffBanner, RemindersRow } from '@/components/reminders/ReminderLinks';
 import { ListRow, RowGroup, Screen, Section } from '@/components/ui';
 import { CityRow } from '@/components/weather/CityRow';
+import { WidgetRow } from '@/components/widget/WidgetRow';
 import { useMessages } from '@/hooks/useMessages';
 import { moreMessages } from '@/locales/more';
 import { LanguageChoice, TextSizeChoice, ThemeChoice } from './DisplayChoices';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         <RowGroup>
           <RemindersRow />
           <CityRow />
+          <WidgetRow />
           <AccountRow />
           <ListRow
             icon="information-circle-outline"

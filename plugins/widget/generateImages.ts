@@ -1,0 +1,98 @@
+// Writes src/widget/images. Run `npx tsx plugins/widget/generateImages.ts` after changing the dial.
+import { Resvg } from '@resvg/resvg-js';
+import { sectorPath, trigramPath } from '@/components/ui/dialShapes';
+import { DIAL, RADII } from '@/constants/tokens';
+import { bearingOf, DIRECTIONS, TRIGRAMS, type Direction } from '@/lib/directions';
+import { DIAL_IMAGE_PREFIX, REFERENCE_DIMENSIONS, WIDGET_SIZES } from '@/widget/constants';
+import { getWidgetStyle } from '@/widget/style';
+import { writeIfChanged } from '../../scripts/writeIfChanged';
+
+const PIXEL_RATIO = 3;
+const DIAL_SIZE = 96;
+const SPOON_PATH =
+  'M0-52L3.2-46C3.8-40 2.2-34 2.4-20C2.5-12 4-8 8-4C12.5 1 14.5 7 14.5 15C14.5 28 8.5 37 0 37S-14.5 28-14.5 15C-14.5 7-12.5 1-8-4C-4-8-2.5-12-2.4-20C-2.2-34-3.8-40-3.2-46Z';
+const FONT_PATH =
+  require.resolve('@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf');
+const { colors, panelGradient } = getWidgetStyle('paper', 'zh-Hant');
+
+function drawDisc(radius: number, finish: 'lacquer' | 'mirror'): string {
+  const [light, dark] = DIAL[finish];
+  return `
+    <radialGradient id="${finish}" cx="35%" cy="30%" r="80%">
+      <stop stop-color="${light}"/><stop offset="1" stop-color="${dark}"/>
+    </radialGradient>
+    <circle r="${radius}" fill="url(#${finish})"/>`;
+}
+
+/** The SVG equivalent of the MiniDial component. */
+function drawDial(direction: Direction, x: number, y: number, size: number): string {
+  const bearing = bearingOf(direction);
+  const trigrams = TRIGRAMS.map((trigram, index) => {
+    const fill = index * 45 === bearing ? DIAL.onTarget : DIAL.engraving;
+    return `<path d="${trigramPath(trigram, 10, 25.2)}" transform="rotate(${index * 45})" fill="${fill}"/>`;
+  });
+  return `
+    <svg x="${x}" y="${y}" width="${size}" height="${size}" viewBox="-36 -36 72 72">
+      ${drawDisc(35, 'lacquer')}
+      <path d="${sectorPath(bearing, 45, 22, 35)}" fill="${DIAL.target}"/>
+      <circle r="35" fill="none" stroke="${DIAL.engraving}"/>
+      ${trigrams.join('')}
+      ${drawDisc(22, 'mirror')}
+      <g transform="rotate(${bearing}) scale(${22 / 57})">
+        <path d="${SPOON_PATH}" fill="${DIAL.spoon}"/>
+        <ellipse cy="17" rx="10.5" ry="15.5" fill="${DIAL.spoonHollow}"/>
+      </g>
+    </svg>`;
+}
+
+function drawText(text: string, x: number, y: number, fontSize: number, fill: string): string {
+  return `<text x="${x}" y="${y}" font-size="${fontSize}" fill="${fill}">${text}</text>`;
+}
+
+function writeImage(name: string, width: number, height: number, body: string): void {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`;
+  const image = new Resvg(svg, {
+    fitTo: { mode: 'zoom', value: PIXEL_RATIO },
+    font: { loadSystemFonts: false, fontFiles: [FONT_PATH] },
+  }).render();
+  writeIfChanged(`src/widget/images/${name}.png`, image.asPng());
+}
+
+/** Static illustrations for Android's widget picker. */
+const PICKER_PREVIEWS = {
+  small: `
+    ${drawText('今日財神', 14, 32, 14, colors.soft)}
+    ${drawText('西南', 14, 68, 32, colors.accent)}
+    ${drawDial('SW', 84, 16, 60)}
+    <rect x="14" y="88" width="130" height="1" fill="${colors.line}"/>
+    ${drawText('正月初三', 14, 119, 20, colors.text)}
+    ${drawText('2月12日 星期一', 14, 140, 14, colors.soft)}`,
+  medium: `
+    <linearGradient id="panel" x2="0" y2="1">
+      <stop stop-color="${panelGradient[0]}"/><stop offset="1" stop-color="${panelGradient[1]}"/>
+    </linearGradient>
+    <rect width="112" height="158" fill="url(#panel)"/>
+    ${drawDial('SW', 8, 31, DIAL_SIZE)}
+    ${drawText('2月12日 · 正月初三 · 丙午', 126, 29, 14, colors.soft)}
+    ${drawText('財神', 126, 61, 26, colors.text)}
+    ${drawText('西南', 184, 61, 26, colors.accent)}
+    <rect x="126" y="75" width="198" height="1" fill="${colors.line}"/>
+    <circle cx="138.5" cy="98" r="12.5" fill="${colors.seal}"/>
+    ${drawText('宜', 131, 103.5, 15, colors.onSeal)}
+    ${drawText('祭祀　出行　交易', 159, 104, 17, colors.text)}
+    <rect x="127" y="119" width="23" height="23" rx="6" fill="none" stroke="${colors.soft}" stroke-width="1.5"/>
+    ${drawText('忌', 131, 136, 15, colors.text)}
+    ${drawText('作灶　安床　伐木', 159, 137, 17, colors.text)}`,
+};
+
+for (const direction of DIRECTIONS) {
+  const dial = drawDial(direction, 0, 0, DIAL_SIZE);
+  writeImage(DIAL_IMAGE_PREFIX + direction, DIAL_SIZE, DIAL_SIZE, dial);
+}
+
+for (const size of WIDGET_SIZES) {
+  const { width, height } = REFERENCE_DIMENSIONS[size];
+  const card = `<rect width="${width}" height="${height}" rx="${RADII.sheet}" fill="${colors.raised}"/>`;
+  const body = `<clipPath id="card">${card}</clipPath><g clip-path="url(#card)">${card}${PICKER_PREVIEWS[size]}</g>`;
+  writeImage(`preview-${size}`, width, height, body);
+}
