@@ -16,7 +16,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
-      testMatch: ['<rootDir>/(src|test/screens)/**/*.test.ts?(x)'],
+      testMatch: ['<rootDir>/(src|test/screens|test/formats)/**/*.test.ts?(x)'],
       testPathIgnorePatterns: [PURE],
       setupFiles: ['<rootDir>/test/support/nativeModules.ts'],
       transform: {

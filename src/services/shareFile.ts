@@ -1,16 +1,17 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { MEDIA_TYPES, type TextFile } from '@/lib/exports/textFile';
-
-const APPLE_TYPES = { ics: 'com.apple.ical.ics', csv: 'public.comma-separated-values-text' };
+import { createCachedFile, scheduleShareCacheCleanup } from './shareFileCache';
+import { FILE_TYPES, type SharedFile } from './shareFileTypes';
 
 export type FileShared = 'offered' | 'downloaded';
 
-/** Offers a file in the share sheet. It stays in the cache, since the receiver may read it late. */
-export async function shareFile({ name, format, text }: TextFile): Promise<FileShared> {
-  const file = new File(Paths.cache, `${name}.${format}`);
-  file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType: MEDIA_TYPES[format], UTI: APPLE_TYPES[format] });
-  return 'offered';
+/** Offers a temporary file in the share sheet. Neither platform reports whether it was sent. */
+export async function shareFile({ name, format, text }: SharedFile): Promise<FileShared> {
+  try {
+    const file = createCachedFile(`${name}.${format}`);
+    file.write(text);
+    await shareAsync(file.uri, FILE_TYPES[format]);
+    return 'offered';
+  } finally {
+    scheduleShareCacheCleanup();
+  }
 }

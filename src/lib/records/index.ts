@@ -15,7 +15,9 @@ export interface Decoded<Value> {
   whole: boolean;
 }
 
-const envelope = z.object({ version: z.int(), value: z.unknown() });
+export const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
+
+export type Envelope = z.infer<typeof envelopeSchema>;
 
 function isCollection(value: unknown): value is Record<PropertyKey, unknown> {
   return typeof value === 'object' && value !== null;
@@ -43,9 +45,9 @@ function salvage<Value extends object>(format: RecordFormat<Value>, stored: unkn
   return schema.safeParse(kept).data ?? initial;
 }
 
-/** The stored value in today's format. Throws for text that is damaged or from a later release. */
-function upgraded(format: RecordFormat<object>, text: string): unknown {
-  let { version, value } = envelope.parse(JSON.parse(text));
+/** Migrates `envelope.value` to `format.version`, unvalidated. Throws if a migration is missing. */
+export function migrateValue(format: RecordFormat<object>, envelope: Envelope): unknown {
+  let { version, value } = envelope;
   while (version !== format.version) {
     const migrate = format.migrations?.[version];
     if (!migrate) throw new Error(`No migration from version ${version}`);
@@ -60,7 +62,7 @@ export function decodeRecord<Value extends object>(
   text: string,
 ): Decoded<Value> {
   try {
-    const stored = upgraded(format, text);
+    const stored = migrateValue(format, envelopeSchema.parse(JSON.parse(text)));
     const { data } = format.schema.safeParse(stored);
     return data ? { value: data, whole: true } : { value: salvage(format, stored), whole: false };
   } catch {
@@ -68,10 +70,18 @@ export function decodeRecord<Value extends object>(
   }
 }
 
+/** Throws if `value` does not match `format.schema`. */
+export function createEnvelope<Value extends object>(
+  format: RecordFormat<Value>,
+  value: Value,
+): Envelope {
+  return { version: format.version, value: format.schema.parse(value) };
+}
+
 /** Throws for a value that could not be read back. */
 export function encodeRecord<Value extends object>(
   format: RecordFormat<Value>,
   value: Value,
 ): string {
-  return JSON.stringify({ version: format.version, value: format.schema.parse(value) });
+  return JSON.stringify(createEnvelope(format, value));
 }
