@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MonthScreen } from '@/components/month/MonthScreen';
 import { BadLink } from '@/components/shell/BadLink';
-import { dateOfDay, supportedDay } from '@/lib/calendar';
+import { parseMonthParam } from '@/lib/calendar/routeParams';
 import { attempt } from '@/lib/errors';
 
 export default function MonthRoute(): ReactElement {
   const { month } = useLocalSearchParams();
-  const { value, error } = attempt(() => dateOfDay(supportedDay(`${month}-01`)));
+  const { value, error } = attempt(() => parseMonthParam(month));
   return value ? <MonthScreen first={value} /> : <BadLink error={error} />;
 }
