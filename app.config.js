@@ -75,6 +75,7 @@ module.exports = {
       { granularPermissions: ['audio'], photosPermission: false, savePhotosPermission: false },
     ],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    './plugins/withWidgets',
     // The plugin uploads source maps, and fails a build that has no Sentry project.
     ...(SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],

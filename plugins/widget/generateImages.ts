@@ -4,6 +4,7 @@ import { sectorPath, trigramPath } from '@/components/ui/dialShapes';
 import { DIAL, RADII } from '@/constants/tokens';
 import { bearingOf, DIRECTIONS, TRIGRAMS, type Direction } from '@/lib/directions';
 import { DIAL_IMAGE_PREFIX, REFERENCE_DIMENSIONS, WIDGET_SIZES } from '@/widget/constants';
+import { getWidgetContent, type DayContent } from '@/widget/content';
 import { getWidgetStyle } from '@/widget/style';
 import { writeIfChanged } from '../../scripts/writeIfChanged';
 
@@ -13,6 +14,7 @@ const SPOON_PATH =
   'M0-52L3.2-46C3.8-40 2.2-34 2.4-20C2.5-12 4-8 8-4C12.5 1 14.5 7 14.5 15C14.5 28 8.5 37 0 37S-14.5 28-14.5 15C-14.5 7-12.5 1-8-4C-4-8-2.5-12-2.4-20C-2.2-34-3.8-40-3.2-46Z';
 const FONT_PATH =
   require.resolve('@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf');
+const sample = getWidgetContent('2027-01-08T12:00', 'zh-Hant') as DayContent;
 const { colors, panelGradient } = getWidgetStyle('paper', 'zh-Hant');
 
 function drawDisc(radius: number, finish: 'lacquer' | 'mirror'): string {
@@ -61,28 +63,28 @@ function writeImage(name: string, width: number, height: number, body: string): 
 /** Static illustrations for Android's widget picker. */
 const PICKER_PREVIEWS = {
   small: `
-    ${drawText('今日財神', 14, 32, 14, colors.soft)}
-    ${drawText('西南', 14, 68, 32, colors.accent)}
-    ${drawDial('SW', 84, 16, 60)}
+    ${drawText(sample.small.caption, 14, 32, 14, colors.soft)}
+    ${drawText(sample.small.direction, 14, 68, 32, colors.accent)}
+    ${drawDial(sample.direction, 84, 16, 60)}
     <rect x="14" y="88" width="130" height="1" fill="${colors.line}"/>
-    ${drawText('正月初三', 14, 119, 20, colors.text)}
-    ${drawText('2月12日 星期一', 14, 140, 14, colors.soft)}`,
+    ${drawText(sample.small.lunarDate, 14, 119, 20, colors.text)}
+    ${drawText(sample.small.solarDate, 14, 140, 14, colors.soft)}`,
   medium: `
     <linearGradient id="panel" x2="0" y2="1">
       <stop stop-color="${panelGradient[0]}"/><stop offset="1" stop-color="${panelGradient[1]}"/>
     </linearGradient>
     <rect width="112" height="158" fill="url(#panel)"/>
-    ${drawDial('SW', 8, 31, DIAL_SIZE)}
-    ${drawText('2月12日 · 正月初三 · 丙午', 126, 29, 14, colors.soft)}
-    ${drawText('財神', 126, 61, 26, colors.text)}
-    ${drawText('西南', 184, 61, 26, colors.accent)}
+    ${drawDial(sample.direction, 8, 31, DIAL_SIZE)}
+    ${drawText(sample.medium.header, 126, 29, 14, colors.soft)}
+    ${drawText(sample.medium.caption, 126, 61, 26, colors.text)}
+    ${drawText(sample.medium.direction, 184, 61, 26, colors.accent)}
     <rect x="126" y="75" width="198" height="1" fill="${colors.line}"/>
     <circle cx="138.5" cy="98" r="12.5" fill="${colors.seal}"/>
-    ${drawText('宜', 131, 103.5, 15, colors.onSeal)}
-    ${drawText('祭祀　出行　交易', 159, 104, 17, colors.text)}
+    ${drawText(sample.suitable.label, 131, 103.5, 15, colors.onSeal)}
+    ${drawText(sample.suitable.text, 159, 104, 17, colors.text)}
     <rect x="127" y="119" width="23" height="23" rx="6" fill="none" stroke="${colors.soft}" stroke-width="1.5"/>
-    ${drawText('忌', 131, 136, 15, colors.text)}
-    ${drawText('作灶　安床　伐木', 159, 137, 17, colors.text)}`,
+    ${drawText(sample.avoid.label, 131, 136, 15, colors.text)}
+    ${drawText(sample.avoid.text, 159, 137, 17, colors.text)}`,
 };
 
 for (const direction of DIRECTIONS) {

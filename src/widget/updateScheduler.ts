@@ -5,7 +5,7 @@ import { clockStore } from '@/stores/clock';
 import { settingsStore } from '@/stores/settings';
 
 /** Keeps an update off the JavaScript thread while the screen that triggered it renders. */
-export const UPDATE_DELAY_MS = 3000;
+const UPDATE_DELAY_MS = 3000;
 
 /** Calls `updateWidgets` after launch, resume, and a change of language, theme, date or zone. */
 export function startUpdateScheduler(updateWidgets: () => Promise<void>): void {

@@ -45,7 +45,7 @@ export function Label(props: LabelProps): ReactElement {
       style={{
         width: autoSize ? 'match_parent' : 'wrap_content',
         adjustsFontSizeToFit: autoSize,
-        fontSize: theme.fontSize[variant] * theme.scale,
+        fontSize: Math.round(theme.fontSize[variant] * theme.scale),
         fontWeight: bold ? 'bold' : 'normal',
         color: theme.colors[color] as ColorProp,
       }}

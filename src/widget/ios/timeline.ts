@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { addDays } from '@/lib/calendar';
+import { addDays, solarParts } from '@/lib/calendar';
 import { range } from '@/lib/numbers';
 import type { WidgetAppearance } from '../appearance';
 import { DIAL_IMAGE_PREFIX, TODAY_URL } from '../constants';
@@ -48,18 +48,22 @@ export function buildTimeline(now: DateTime, appearance: WidgetAppearance): Time
   });
 
   const today = (now as DateTime<true>).toISODate();
-  const getInstant = (dayOffset: number, time: string): DateTime => {
-    const instant = DateTime.fromISO(`${addDays(today, dayOffset)}T${time}`, { zone: now.zone });
-    // A wall time that occurs twice when daylight saving ends takes effect the first time.
-    return DateTime.min(instant, ...instant.getPossibleOffsets());
-  };
+  // `set` keeps the offset of `now` where it can, so a repeated hour takes effect the first time.
+  const getInstant = (dayOffset: number, hour: number): DateTime =>
+    now.set({
+      ...solarParts(addDays(today, dayOffset)),
+      hour,
+      minute: 0,
+      second: 0,
+      millisecond: 0,
+    });
   const transitions = range(0, TIMELINE_DAY_COUNT + 1)
-    .flatMap((dayOffset) => [getInstant(dayOffset, '00:00'), getInstant(dayOffset, '23:00')])
+    .flatMap((dayOffset) => [getInstant(dayOffset, 0), getInstant(dayOffset, 23)])
     .filter((time) => time > now);
   const dayEntries = [now, ...transitions].map((time) => {
     const wallClock = (time as DateTime<true>).toISO().slice(0, 16);
     return createEntry(time, getWidgetContent(wallClock, language));
   });
 
-  return [...dayEntries, createEntry(getInstant(TIMELINE_DAY_COUNT + 1, '00:00'), expiredContent)];
+  return [...dayEntries, createEntry(getInstant(TIMELINE_DAY_COUNT + 1, 0), expiredContent)];
 }
