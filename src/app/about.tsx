@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-import { AboutScreen } from '@/components/about/AboutScreen';
+import { lazyScreen } from '@/components/ui';
 
-export default function AboutRoute(): ReactElement {
-  return <AboutScreen />;
-}
+export default lazyScreen(() =>
+  import('@/components/about/AboutScreen').then((module) => module.AboutScreen),
+);

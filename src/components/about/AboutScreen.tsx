@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import { SutraCredits } from '@/components/sutras/SutraCredits';
 import {
@@ -9,11 +10,9 @@ import {
   RowGroup,
   Screen,
   Section,
-  Sheet,
   Text,
 } from '@/components/ui';
 import { RADII } from '@/constants/tokens';
-import { TYME4TS_LICENCE } from '@/data/generated/licence';
 import { useMessages } from '@/hooks/useMessages';
 import { aboutMessages } from '@/locales/about';
 import { commonMessages } from '@/locales/common';
@@ -36,7 +35,6 @@ export function AboutScreen(): ReactElement {
   const t = useMessages(aboutMessages);
   const common = useMessages(commonMessages);
   const more = useMessages(moreMessages);
-  const [reading, setReading] = useState(false);
   return (
     <Screen title={more('about')}>
       <Card className="items-center gap-1 p-4 pt-6">
@@ -64,18 +62,11 @@ export function AboutScreen(): ReactElement {
               meaning={t(`credit.${credit}.body`)}
             />
           ))}
-          <ListRow label={t('licence')} onPress={() => setReading(true)} />
+          <ListRow label={t('licenses')} onPress={() => router.navigate('/licenses')} />
         </RowGroup>
       </Section>
       <SutraCredits />
       <Footnote>{t('custom')}</Footnote>
-      {reading && (
-        <Sheet title={t('licence')} onClose={() => setReading(false)}>
-          <Text variant="secondary" tone="soft">
-            {TYME4TS_LICENCE}
-          </Text>
-        </Sheet>
-      )}
     </Screen>
   );
 }

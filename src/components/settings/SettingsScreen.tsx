@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountRow } from '@/components/account/AccountLinks';
+import { BackupRow } from '@/components/backup/BackupRow';
 import { CompassSourceSection } from '@/components/compass/CompassSourceSection';
 import { NotificationsOffBanner, RemindersRow } from '@/components/reminders/ReminderLinks';
 import { ListRow, RowGroup, Screen, Section } from '@/components/ui';
@@ -29,6 +30,12 @@ export function SettingsScreen(): ReactElement {
           <CityRow />
           <WidgetRow />
           <AccountRow />
+          <BackupRow />
+          <ListRow
+            icon="lock-closed-outline"
+            label={t('privacy')}
+            onPress={() => router.navigate('/privacy')}
+          />
           <ListRow
             icon="information-circle-outline"
             label={t('about')}

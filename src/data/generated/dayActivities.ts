@@ -1,4 +1,4 @@
-// Written by scripts/data/build.ts (npm run data) from tyme4ts; see licence.ts.
+// Written by scripts/data/build.ts (npm run data) from tyme4ts; see LICENSE.
 
 import type { Activity, Marker } from '../activities';
 

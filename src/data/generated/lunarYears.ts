@@ -1,4 +1,4 @@
-// Written by scripts/data/build.ts (npm run data) from tyme4ts; see licence.ts.
+// Written by scripts/data/build.ts (npm run data) from tyme4ts; see LICENSE.
 
 export const LUNAR_YEARS: readonly [year: number, newYear: string, leapMonth: number, monthLengths: number[]][] = [
   [1899,'1899-02-10',0,[30,29,30,29,30,29,30,30,29,30,29,30]],

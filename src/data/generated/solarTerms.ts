@@ -1,4 +1,4 @@
-// Written by scripts/data/build.ts (npm run data) from tyme4ts; see licence.ts.
+// Written by scripts/data/build.ts (npm run data) from tyme4ts; see LICENSE.
 
 export const TERM_DAYS: readonly [year: number, publishedDaysOfMonth: number[]][] = [
   [1899,[5,20,4,19,6,21,5,20,6,21,6,22,7,23,8,23,8,23,8,24,7,22,7,22]],
