@@ -1,4 +1,4 @@
-// Plugins shape the native projects, which only the root builds.
-const { plugins, ...config } = require('../app.config');
+// `plugins` and `locales` only affect the native projects, which are generated from the root config.
+const { plugins, locales, ...config } = require('../app.config');
 
 module.exports = { ...config, web: { ...config.web, favicon: `../${config.web.favicon}` } };

@@ -1,3 +1,4 @@
+import '../document.css';
 import { PALETTES } from '@/constants/tokens';
 import type { Look } from './systemLook';
 
