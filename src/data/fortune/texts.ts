@@ -14,10 +14,15 @@ interface BoneText {
   text: string;
 }
 
+export interface Couplet {
+  lines: string[];
+  advice: string;
+}
+
 interface Voice {
   /** For the yearly summary. */
   passage: string;
-  couplets: { lines: string[]; advice: string }[];
+  couplets: Couplet[];
 }
 
 interface Tone extends Voice {

@@ -1,4 +1,4 @@
-import { ZODIAC_TEXTS, type ZodiacTexts } from '@/data/fortune/texts';
+import { ZODIAC_TEXTS, type Couplet, type ZodiacTexts } from '@/data/fortune/texts';
 import {
   branchOf,
   branchOfSign,
@@ -88,6 +88,10 @@ function summaryOf(standing: Standing, texts: ZodiacTexts): string {
   return `${opening}${texts.sentenceGap}${tone.passage}\n${texts.themes[standing.theme].passage}`;
 }
 
+function selectCouplet(couplets: Couplet[], index: number): Couplet {
+  return couplets[index % couplets.length];
+}
+
 function monthsOf(year: number, sign: Sign, texts: ZodiacTexts): ZodiacMonth[] {
   const calendar = monthsOfLunarYear(year);
   const turns = new Map<Relation, number>();
@@ -97,8 +101,9 @@ function monthsOf(year: number, sign: Sign, texts: ZodiacTexts): ZodiacMonth[] {
     // Most tones come once a year, so each year starts one couplet further on.
     const turn = turns.get(tone) ?? year;
     turns.set(tone, turn + 1);
-    const opening = texts.tones[tone].couplets[turn % 3];
-    const closing = texts.themes[standing.theme].couplets[(year + month) % 4];
+    const opening = selectCouplet(texts.tones[tone].couplets, turn);
+    // A theme spans two adjacent months, or months 1, 2, 11 and 12: all distinct modulo 4.
+    const closing = selectCouplet(texts.themes[standing.theme].couplets, year + month);
     const { advice } = softenedWording(standing, texts) ?? opening;
     return {
       ...standing,
