@@ -38,7 +38,7 @@ export type WidgetContent = DayContent | MessageContent;
 const ACTIVITY_FORMATS: Record<Language, { separator: string; maxLength: number }> = {
   'zh-Hant': { separator: ' ', maxLength: 8 },
   'zh-Hans': { separator: ' ', maxLength: 8 },
-  en: { separator: ', ', maxLength: 16 },
+  en: { separator: ', ', maxLength: 21 },
 };
 
 function getActivityNames(record: DayRecord, kind: ActivityKind, language: Language): string[] {
@@ -49,10 +49,12 @@ function getActivityNames(record: DayRecord, kind: ActivityKind, language: Langu
 
 function formatActivityLine(names: string[], kind: ActivityKind, language: Language): ActivityLine {
   const { separator, maxLength } = ACTIVITY_FORMATS[language];
-  const visibleNames = [...names];
-  while (visibleNames.length > 1 && visibleNames.join(separator).length > maxLength) {
-    visibleNames.pop();
+  const visibleNames: string[] = [];
+  for (const name of names) {
+    if ([...visibleNames, name].join(separator).length <= maxLength) visibleNames.push(name);
   }
+  // If every name exceeds `maxLength`, the layout truncates the first.
+  if (visibleNames.length === 0) visibleNames.push(...names.slice(0, 1));
   const omittedCount = names.length - visibleNames.length;
   return {
     label: widgetMessages(language)(kind),

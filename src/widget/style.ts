@@ -6,10 +6,14 @@ import type { Settings } from '@/stores/settings';
 const CHINESE_METRICS = {
   fontSize: { hero: 32, title: 26, heading: 20, activity: 17, caption: 14, seal: 15 },
   sealWidth: 25,
+  panelWidth: 112,
+  panelDialSize: 96,
 };
 const ENGLISH_METRICS: typeof CHINESE_METRICS = {
   fontSize: { hero: 32, title: 21, heading: 15, activity: 14, caption: 13, seal: 12 },
   sealWidth: 44,
+  panelWidth: 86,
+  panelDialSize: 72,
 };
 
 export type WidgetColorName = 'raised' | 'line' | 'text' | 'soft' | 'accent' | 'seal' | 'onSeal';
@@ -21,6 +25,8 @@ export interface WidgetStyle {
   panelGradient: [string, string];
   fontSize: Record<WidgetTextVariant, number>;
   sealWidth: number;
+  panelWidth: number;
+  panelDialSize: number;
 }
 
 export type ColorSchemeStyles = Record<'light' | 'dark', WidgetStyle>;

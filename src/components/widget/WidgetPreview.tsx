@@ -74,8 +74,9 @@ function SmallLayout({ content }: { content: DayContent }): ReactElement {
         <MiniDial direction={content.direction} size={60} />
       </View>
       <Divider />
-      <View>
-        <Label variant="heading" bold>
+      {/* A browser cannot shrink text to fit, so the longest dates get extra room. */}
+      <View className="-mr-2">
+        <Label variant="heading" numberOfLines={2} bold>
           {small.lunarDate}
         </Label>
         <Label variant="caption" tone="soft">
@@ -87,15 +88,15 @@ function SmallLayout({ content }: { content: DayContent }): ReactElement {
 }
 
 function MediumLayout({ content }: { content: DayContent }): ReactElement {
-  const { panelGradient } = useWidgetStyle();
+  const { panelGradient, panelWidth, panelDialSize } = useWidgetStyle();
   const { medium } = content;
   return (
     <View className="flex-1 flex-row">
       <LinearGradient
         colors={panelGradient}
-        style={{ width: 112, alignItems: 'center', justifyContent: 'center' }}
+        style={{ width: panelWidth, alignItems: 'center', justifyContent: 'center' }}
       >
-        <MiniDial direction={content.direction} size={96} />
+        <MiniDial direction={content.direction} size={panelDialSize} />
       </LinearGradient>
       <View className="flex-1 justify-evenly px-3.5 py-1.5">
         <View>

@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { ListRow, Pending, Sheet } from '@/components/ui';
 import { lazy, useLazy } from '@/hooks/useLazy';
 import { useMessages } from '@/hooks/useMessages';
-import { widgetMessages } from '@/locales/widget';
+import { defineMessages } from '@/locales/messages';
+
+// Separate from the `widget` namespace, which stays out of the start-up script.
+const rowMessages = defineMessages('widgetRow', {
+  'zh-Hant': { title: '主畫面小工具' },
+  'zh-Hans': { title: '桌面小组件' },
+  en: { title: 'Home-screen widget' },
+});
 
 const guideModule = lazy(() => import('./WidgetGuide'));
 
@@ -12,7 +19,7 @@ function LazyWidgetGuide(): ReactElement {
 }
 
 export function WidgetRow(): ReactElement {
-  const t = useMessages(widgetMessages);
+  const t = useMessages(rowMessages);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -43,14 +43,14 @@ function MediumLayout({ content, theme }: ThemeProps & { content: DayContent }):
     <FlexWidget style={{ ...FILL_PARENT, flexDirection: 'row' }}>
       <FlexWidget
         style={{
-          width: 112 * theme.scale,
+          width: theme.panelWidth * theme.scale,
           height: 'match_parent',
           alignItems: 'center',
           justifyContent: 'center',
           backgroundGradient: { from, to, orientation: 'TOP_BOTTOM' },
         }}
       >
-        <Dial theme={theme} direction={content.direction} size={96} />
+        <Dial theme={theme} direction={content.direction} size={theme.panelDialSize} />
       </FlexWidget>
       <FlexWidget
         style={{

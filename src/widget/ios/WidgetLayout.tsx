@@ -49,6 +49,7 @@ export function WidgetLayout(
   const size = environment.widgetFamily === 'systemSmall' ? 'small' : 'medium';
   const style = environment.colorScheme === 'dark' ? props.styles.dark : props.styles.light;
   const colors = style.colors;
+  const transparent = '#00000000';
   // A tinted Home Screen renders every opaque fill in the text's colour, so fills are omitted.
   const isFullColor = environment.widgetRenderingMode === 'fullColor';
 
@@ -135,14 +136,20 @@ export function WidgetLayout(
   const renderMedium = (day: DayContent): ReactElement => {
     const panelFill = background({
       type: 'linearGradient',
-      colors: isFullColor ? style.panelGradient : ['transparent', 'transparent'],
+      colors: isFullColor ? style.panelGradient : [transparent, transparent],
       startPoint: { x: 0, y: 0 },
       endPoint: { x: 0, y: 1 },
     });
     return (
       <HStack spacing={0}>
-        <ZStack modifiers={[frame({ width: 112 }), frame({ maxHeight: Infinity }), panelFill]}>
-          {renderDial(day, 96)}
+        <ZStack
+          modifiers={[
+            frame({ width: style.panelWidth }),
+            frame({ maxHeight: Infinity }),
+            panelFill,
+          ]}
+        >
+          {renderDial(day, style.panelDialSize)}
         </ZStack>
         <VStack
           alignment="leading"
@@ -175,7 +182,7 @@ export function WidgetLayout(
       modifiers={[
         frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' }),
         // iOS 16 has no container background, and StandBy removes it.
-        background(isFullColor ? colors.raised : 'transparent'),
+        background(isFullColor ? colors.raised : transparent),
         containerBackground(colors.raised, 'widget'),
         widgetURL(props.url),
         accessibilityElement('ignore'),
