@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { BackupError, type Backup, type BackupErrorCode } from '@/lib/backup';
+import { BackupError, type BackupErrorCode, type SectionName } from '@/lib/backup';
 import { pickBackupFile } from '@/services/pickBackupFile';
 import { shareFile, type FileShared } from '@/services/shareFile';
-import { scheduleShareCacheCleanup } from '@/services/shareFileCache';
+import { resumeShareCacheCleanup } from '@/services/shareFileCache';
 import {
   createBackupFile,
   parseBackupFile,
@@ -12,10 +12,13 @@ import {
   type RestorePlan,
 } from '@/stores/backup';
 
-export type BackupFailure = BackupErrorCode | 'share-failed' | 'read-failed' | 'write-failed';
+export interface BackupFailure {
+  code: BackupErrorCode | 'share-failed' | 'read-failed' | 'write-failed';
+  section?: SectionName;
+}
 
-function getFailure(error: unknown, fallback: BackupFailure): BackupFailure {
-  return error instanceof BackupError ? error.code : fallback;
+function getFailure(error: unknown, fallbackCode: BackupFailure['code']): BackupFailure {
+  return error instanceof BackupError ? error : { code: fallbackCode };
 }
 
 type ExportState =
@@ -25,8 +28,7 @@ type ExportState =
 
 export function useBackupExport(): { state: ExportState; exportFile: () => Promise<void> } {
   const [state, setState] = useState<ExportState>({ status: 'idle' });
-  // Covers a file whose timer was lost because the app was terminated.
-  useEffect(() => scheduleShareCacheCleanup(), []);
+  useEffect(() => resumeShareCacheCleanup(), []);
 
   async function exportFile(): Promise<void> {
     setState({ status: 'busy' });
@@ -51,7 +53,7 @@ interface RestoreState {
 
 interface RestoreFlow extends RestoreState {
   pickFile: () => Promise<void>;
-  confirmRestore: (backup: Backup, options: RestoreOptions) => Promise<void>;
+  confirmRestore: (options: RestoreOptions) => Promise<void>;
   cancelRestore: () => void;
 }
 
@@ -69,12 +71,13 @@ export function useBackupRestore(): RestoreFlow {
     }
   }
 
-  async function confirmRestore(backup: Backup, options: RestoreOptions): Promise<void> {
+  async function confirmRestore(options: RestoreOptions): Promise<void> {
     const { plan } = state;
+    if (!plan) return;
     setState({ plan, isBusy: true });
     try {
-      const isSaved = await restoreBackup(backup, options);
-      setState(isSaved ? { isComplete: true } : { plan, failure: 'write-failed' });
+      const isSaved = await restoreBackup(plan.backup, options);
+      setState(isSaved ? { isComplete: true } : { plan, failure: { code: 'write-failed' } });
     } catch (error) {
       setState({ plan, failure: getFailure(error, 'write-failed') });
     }

@@ -1,2 +1,2 @@
 /** A browser downloads from memory, so there are no cached files to delete. */
-export function scheduleShareCacheCleanup(): void {}
+export function resumeShareCacheCleanup(): void {}

@@ -35,9 +35,8 @@ async function pressControl(name: string | RegExp, role = 'button') {
 }
 
 async function openBackupScreen() {
-  const app = await renderApp('/backup', { now: NOW });
+  await renderApp('/backup', { now: NOW });
   await advanceTime();
-  return app;
 }
 
 function mockPickedFile(text: string) {
@@ -91,12 +90,19 @@ describe('saving', () => {
     expect(file.exists).toBe(false);
   });
 
-  it('deletes a cached file that an earlier run of the app left', async () => {
-    const createdAt = Date.parse(NOW) - 11 * MINUTE_MS;
-    const file = new File(Paths.cache, 'shared', String(createdAt), 'sinan-backup.json');
-    file.create({ intermediates: true });
+  it.each([
+    ['deletes an expired backup', 'sinan-backup.json', 11, false],
+    ['keeps a backup that may still be uploading', 'sinan-backup.json', 1, true],
+    ["keeps another module's file", 'other.json', 11, true],
+  ])('%s in the cache when the screen opens', async (_, fileName, ageMinutes, expectedToExist) => {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    const lastModified = jest
+      .spyOn(File.prototype, 'lastModified', 'get')
+      .mockReturnValue(Date.parse(NOW) - ageMinutes * MINUTE_MS);
     await openBackupScreen();
-    expect(file.exists).toBe(false);
+    lastModified.mockRestore();
+    expect(file.exists).toBe(expectedToExist);
   });
 
   it('shows a failure of the share sheet', async () => {

@@ -63,6 +63,7 @@ export function AddedSections({ plan: { added, after } }: { plan: RestorePlan })
             face="system"
             label={date.label}
             value={w.lunarDate({ month: date.lunarMonth, day: date.lunarDay })}
+            detail={date.kind && reminders(`custom.kind.${date.kind}`)}
           />
         ))}
         {added.customDates.length > 0 && !after.reminders.enabled && (

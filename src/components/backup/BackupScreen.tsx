@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { ScrollHere } from '@/components/fortune/ScrollHere';
 import { DeliveryBanners } from '@/components/reminders/DeliveryBanners';
 import { Button, Card, EmptyState, Footnote, Screen, Section, Text } from '@/components/ui';
 import { useBackupRestore } from '@/hooks/useBackup';
@@ -28,6 +30,7 @@ function RestoreResult(): ReactElement {
 export function BackupScreen(): ReactElement {
   const t = useMessages(backupMessages);
   const link = useMessages(backupLinkMessages);
+  const scrollRef = useRef<ScrollView>(null);
   const { plan, failure, isBusy, isComplete, pickFile, confirmRestore, cancelRestore } =
     useBackupRestore();
 
@@ -38,18 +41,17 @@ export function BackupScreen(): ReactElement {
         plan={plan}
         failure={failure}
         isBusy={isBusy}
-        onConfirm={(options) => confirmRestore(plan.backup, options)}
+        onConfirm={confirmRestore}
         onCancel={cancelRestore}
       />
     );
   }
   return (
-    <Screen title={link('title')}>
+    <Screen title={link('title')} scrollRef={scrollRef}>
       <ExportSection />
       <Section title={t('restore.title')}>
         <Card className="gap-3 p-4">
           <Text>{t('restore.body')}</Text>
-          {failure && <FailureBanner failure={failure} />}
           <Button
             kind="quiet"
             icon="folder-open-outline"
@@ -59,6 +61,12 @@ export function BackupScreen(): ReactElement {
           />
         </Card>
       </Section>
+      {failure && (
+        <>
+          <ScrollHere scroller={scrollRef} />
+          <FailureBanner failure={failure} />
+        </>
+      )}
       <Footnote>{t('excluded')}</Footnote>
     </Screen>
   );

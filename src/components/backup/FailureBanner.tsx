@@ -6,11 +6,9 @@ import { backupMessages } from '@/locales/backup';
 
 export function FailureBanner({ failure }: { failure: BackupFailure }): ReactElement {
   const t = useMessages(backupMessages);
-  return (
-    <Banner
-      icon="alert-circle-outline"
-      title={t(`failure.${failure}.title`)}
-      body={t(`failure.${failure}.body`)}
-    />
-  );
+  const { code, section } = failure;
+  const body = section
+    ? t('failure.damaged.invalidSection', { section: t(`section.${section}`) })
+    : t(`failure.${code}.body`);
+  return <Banner icon="alert-circle-outline" title={t(`failure.${code}.title`)} body={body} />;
 }

@@ -83,7 +83,13 @@ export function RestorePreview({
       <SkippedBanner kind="customDates" skipped={plan.skipped} />
       <AddedSections plan={plan} />
       {changesSettings && (
-        <SettingChanges plan={plan} isIncluded={includeSettings} onChange={setIncludeSettings} />
+        <SettingChanges
+          plan={plan}
+          isIncluded={includeSettings}
+          // After a failed write, the settings are already applied in memory.
+          isDisabled={failure?.code === 'write-failed'}
+          onChange={setIncludeSettings}
+        />
       )}
       {!hasChanges && (
         <EmptyState

@@ -9,10 +9,11 @@ import { formatSettings } from './formatSettings';
 interface Props {
   plan: RestorePlan;
   isIncluded: boolean;
+  isDisabled: boolean;
   onChange: (isIncluded: boolean) => void;
 }
 
-export function SettingChanges({ plan, isIncluded, onChange }: Props): ReactElement {
+export function SettingChanges({ plan, isIncluded, isDisabled, onChange }: Props): ReactElement {
   const t = useMessages(backupMessages);
   const w = useWording();
   const before = formatSettings(plan.before, w);
@@ -24,6 +25,7 @@ export function SettingChanges({ plan, isIncluded, onChange }: Props): ReactElem
           label={t('preview.includeSettings')}
           detail={isIncluded ? undefined : t('preview.settingsKept')}
           on={isIncluded}
+          disabled={isDisabled}
           onChange={onChange}
         />
         {isIncluded &&

@@ -11,7 +11,13 @@ import {
 import { LONGEST_CUSTOM_LABEL } from '../reminders/customDraft';
 import { cityById } from '../weather/cities';
 import { BackupError } from './errors';
-import { buildBackupData, SECTION_NAMES, type BackupData, type FormatGetter } from './sections';
+import {
+  buildBackupData,
+  SECTION_NAMES,
+  type BackupData,
+  type FormatGetter,
+  type SectionName,
+} from './sections';
 
 /** The version of the file's outer structure. Each section has its store's own version. */
 export const BACKUP_VERSION = 1;
@@ -72,12 +78,16 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseSection<Value extends object>(format: RecordFormat<Value>, section: Envelope): Value {
+function parseSection<Value extends object>(
+  name: SectionName,
+  format: RecordFormat<Value>,
+  section: Envelope,
+): Value {
   if (section.version > format.version) throw new BackupError('newer');
   try {
     return format.schema.parse(migrateValue(format, section));
   } catch {
-    throw new BackupError('damaged');
+    throw new BackupError('damaged', name);
   }
 }
 
@@ -90,10 +100,10 @@ export function parseBackup(bytes: Uint8Array, getFormat: FormatGetter): Backup 
   const file = fileSchema.safeParse(json).data;
   if (!file) throw new BackupError('damaged');
 
-  const data = buildBackupData((name) => parseSection(getFormat(name), file.sections[name]));
+  const data = buildBackupData((name) => parseSection(name, getFormat(name), file.sections[name]));
   // Only the form enforces this limit; the store's schema does not.
   if (data.reminders.custom.some(({ label }) => lengthOf(label) > LONGEST_CUSTOM_LABEL)) {
-    throw new BackupError('damaged');
+    throw new BackupError('damaged', 'reminders');
   }
   // A later release can add cities without a new version. An unknown id must not replace a known one.
   const cityId = cityById(data.weather.cityId)?.id ?? null;

@@ -23,12 +23,13 @@ export interface BackupData {
 export type SectionName = keyof BackupData;
 export type FormatGetter = <Name extends SectionName>(name: Name) => RecordFormat<BackupData[Name]>;
 
+/** Also the order in which the preview lists changed settings. */
 export const SECTION_NAMES: readonly SectionName[] = [
   'profiles',
+  'settings',
   'reminders',
   'reading',
   'finder',
-  'settings',
   'compass',
   'weather',
   'player',
