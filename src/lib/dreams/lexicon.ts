@@ -26,9 +26,11 @@ export interface Lexicon {
   terms: Map<string, Term>;
   /** The keys that a longer term begins with. */
   beginnings: Set<string>;
+  /** Cache by source text: the halves of scenes recur thousands of times. */
+  termsByText: Map<string, Term>;
 }
 
-function termFor({ terms, beginnings }: Lexicon, text: string): Term {
+function registerTerm({ terms, beginnings }: Lexicon, text: string): Term {
   const units = toUnits(text);
   let key = ' ';
   for (const unit of units) {
@@ -40,6 +42,12 @@ function termFor({ terms, beginnings }: Lexicon, text: string): Term {
   const size = units.reduce((sum, unit) => sum + (FILLERS.has(unit) ? 0.5 : 1), 0);
   const term = { key, size, isKeyword: false, pairs: [], standsFor: [], holds: [] };
   terms.set(key, term);
+  return term;
+}
+
+function termFor(lexicon: Lexicon, text: string): Term {
+  const term = lexicon.termsByText.get(text) ?? registerTerm(lexicon, text);
+  lexicon.termsByText.set(text, term);
   return term;
 }
 
@@ -90,7 +98,7 @@ function addWording(lexicon: Lexicon): void {
 }
 
 export function buildLexicon(dreams: readonly Dream[]): Lexicon {
-  const lexicon: Lexicon = { terms: new Map(), beginnings: new Set() };
+  const lexicon: Lexicon = { terms: new Map(), beginnings: new Set(), termsByText: new Map() };
   const namesByDream = dreams.map((dream) => addDream(lexicon, dream));
   addWording(lexicon);
   // In a pair, any name of an entry does for any other.

@@ -39,14 +39,18 @@ export function findScenes(mentions: Mention[], units: string[]): Scene[] {
   const scenes: Scene[] = [];
   const latest = new Map<Term, { mention: Mention; steps: number }>();
 
+  let previousEnd = 0;
   for (const mention of mentions) {
+    // Scenes do not cross a sentence boundary, so earlier candidates can be discarded.
+    if (units.slice(previousEnd, mention.start).includes(FULL_STOP)) latest.clear();
+    previousEnd = mention.end;
+
     const senses = sensesOf(mention);
     for (const [sense, steps] of senses) {
       for (const { partner, dream } of sense.pairs) {
         const earlier = latest.get(partner);
         if (!earlier) continue;
         const between = units.slice(earlier.mention.end, mention.start);
-        if (between.includes(FULL_STOP)) continue;
         scenes.push({
           dream,
           halves: [earlier.mention, mention],

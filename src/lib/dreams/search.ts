@@ -4,12 +4,13 @@ import { ALL_DREAMS, type Dream, type DreamEntry, entryIn } from './entries';
 import { buildLexicon } from './lexicon';
 import { findMentions, type Mention, sensesOf } from './mentions';
 import { rankDreams } from './rank';
-import { toUnits } from './units';
+import { HAN_CHARACTER, toUnits } from './units';
 
 export const MAX_QUERY_LENGTH = 500;
 const MAX_RESULTS = 20;
 
 const LEXICON = buildLexicon(ALL_DREAMS);
+const NAMING_TERMS = [...LEXICON.terms.values()].filter(({ dream }) => dream);
 const PREAMBLE = new Set(toUnits('我昨晚夢見到了。I dream dreamt dreamed of about a'));
 
 /** The scenes that a word takes part in: 蛇 leads on to 被蛇咬. */
@@ -21,8 +22,7 @@ function scenesWith(mention: Mention): Dream[] {
 
 /** The entries with a wording that holds the fragment: the shortest first, keywords among equals. */
 function dreamsWordedWith(fragment: string): Dream[] {
-  return [...LEXICON.terms.values()]
-    .filter(({ key }) => key.includes(fragment))
+  return NAMING_TERMS.filter(({ key }) => key.includes(fragment))
     .sort((a, b) => a.key.length - b.key.length || Number(b.isKeyword) - Number(a.isKeyword))
     .flatMap(({ dream }) => dream ?? []);
 }
@@ -40,7 +40,7 @@ function findDreams(units: string[]): Dream[] {
 
   // What means too many things in a sentence (信, "rose") is plain enough when typed alone.
   const subject = units.filter((unit) => !PREAMBLE.has(unit)).join(' ');
-  if (!/[a-z]{2}|[\u3400-\u9fff]/.test(subject)) return [];
+  if (!/[a-z]{2}/.test(subject) && !HAN_CHARACTER.test(subject)) return [];
   const related = [...dreamsWordedWith(` ${subject} `), ...scenes];
   return related.length > 0 ? related : dreamsWordedWith(` ${subject}`);
 }
