@@ -68,6 +68,8 @@ function withoutEnding(word: string): string[] {
 
 /** A unit as typed, then the dictionary forms that it may be an inflection of. */
 export function formsOf(unit: string): string[] {
+  // A single character has no inflections; this skips four regex tests for each Chinese unit.
+  if (unit.length === 1) return [unit];
   const irregular = IRREGULAR_FORMS.get(unit);
   return [unit, ...(irregular ? [irregular] : []), ...withoutEnding(unit)];
 }
