@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <style>
       html,
       body,
@@ -16,20 +18,9 @@
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
-        /* Each bundled weight is a family of its own, and must not be thickened again. */
-        font-synthesis: none;
       }
       #root {
         display: flex;
-      }
-      :focus-visible {
-        outline: 2px solid var(--accent);
-        outline-offset: -2px;
-      }
-      /* A scroller inside a pager would otherwise claim sideways drags. */
-      .swipe-area * {
-        touch-action: pan-y pinch-zoom;
       }
     </style>
   </head>

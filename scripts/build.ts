@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { spawnExpo } from './expo';
+import { writeServiceWorker } from './serviceWorker';
 
 const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 const NEVER_SHIPPED =
@@ -25,14 +26,21 @@ function checkSources(folder: string): void {
   if (strays.length > 0) throw new Error(`${folder} must not hold ${strays.join(', ')}`);
 }
 
-/** A target is a release platform, or `dev` for the dev entry's web build. */
+/** Other Expo roots, exported for the web only: the dev entry and the benchmark baseline. */
+const PROJECT_ROOT_BY_TARGET: Record<string, string> = {
+  dev: 'dev',
+  bare: 'scripts/bench/bareApp',
+};
+
+/** A target is a release platform or a key of `PROJECT_ROOT_BY_TARGET`. */
 async function build(targets: string[]): Promise<void> {
   for (const target of targets) {
-    if (target === 'dev') {
-      await exportApp('web', 'dist', 'dev');
+    if (target in PROJECT_ROOT_BY_TARGET) {
+      await exportApp('web', 'dist', PROJECT_ROOT_BY_TARGET[target]);
     } else {
       await exportApp(target, `dist/${target}`);
       checkSources(`dist/${target}`);
+      if (target === 'web') await writeServiceWorker('dist/web');
     }
   }
 }

@@ -12,16 +12,19 @@ const mark = hide(icon, 'plate');
 // Android draws a notification's icon from its alpha alone.
 const spoon = hide(mark, 'disc', 'south', 'rings', 'trigrams').replace(/url\(#\w+\)/g, 'white');
 
-const PICTURES: [name: string, svg: string, width: number][] = [
-  ['icon', icon, 1024],
-  ['adaptive-background', hide(icon, 'mark'), 432],
-  ['adaptive-foreground', scaled(mark, 0.7), 1024],
-  ['splash', mark, 720],
-  ['favicon', scaled(mark, 1.15), 96],
-  ['notification', scaled(spoon, 2.2), 96],
+const IMAGES: [outputPath: string, svg: string, width: number][] = [
+  ['assets/icons/icon.png', icon, 1024],
+  ['assets/icons/adaptive-background.png', hide(icon, 'mark'), 432],
+  ['assets/icons/adaptive-foreground.png', scaled(mark, 0.7), 1024],
+  ['assets/icons/splash.png', mark, 720],
+  ['assets/icons/favicon.png', scaled(mark, 1.15), 96],
+  ['assets/icons/notification.png', scaled(spoon, 2.2), 96],
+  ['public/icons/icon-192.png', icon, 192],
+  ['public/icons/icon-512.png', icon, 512],
+  ['public/icons/maskable-512.png', scaled(icon, 0.85), 512],
 ];
 
-for (const [name, svg, width] of PICTURES) {
-  const picture = new Resvg(svg, { fitTo: { mode: 'width', value: width } }).render();
-  writeIfChanged(`assets/icons/${name}.png`, picture.asPng());
+for (const [outputPath, svg, width] of IMAGES) {
+  const image = new Resvg(svg, { fitTo: { mode: 'width', value: width } }).render();
+  writeIfChanged(outputPath, image.asPng());
 }

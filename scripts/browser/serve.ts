@@ -3,9 +3,13 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
+export const RELEASE_WEB_DIRECTORY = process.env.SINAN_BUILD ?? 'dist/web';
+
 /** Serves a web export on a free local port, with index.html for every link. */
-export async function serve(folder: string): Promise<{ url: string; stop: () => void }> {
-  const server = createServer(sirv(folder, { single: true, etag: true })).listen(0, '127.0.0.1');
+export async function serve(directory: string): Promise<{ url: string; stop: () => void }> {
+  // `dev` reads the directory on each request, so a test can replace the build while it is served.
+  const handler = sirv(directory, { single: true, etag: true, dev: true });
+  const server = createServer(handler).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

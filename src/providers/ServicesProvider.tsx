@@ -10,6 +10,7 @@ import type { AdSlot } from '@/services/ads';
 import { APP_CONFIG } from '@/services/appConfig';
 import type { BoardProject } from '@/services/board/project';
 import { reportCrash } from '@/services/crashReports';
+import { offlineCache, type OfflineCache } from '@/services/offlineCache';
 import type { PushGateway } from '@/services/push';
 import { computedWeather, type WeatherSource } from '@/services/weather';
 import { showNotice } from '@/stores/notices';
@@ -20,11 +21,13 @@ export interface Services {
   ads?: AdSlot;
   push?: PushGateway;
   board?: BoardProject;
+  offlineCache?: OfflineCache;
 }
 
 const SHIPPED: Services = {
   weather: computedWeather,
   board: APP_CONFIG.firebase && { options: APP_CONFIG.firebase },
+  offlineCache,
 };
 const ServicesContext = createContext(SHIPPED);
 

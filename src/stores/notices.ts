@@ -3,7 +3,9 @@ import type { PushMessage } from '@/services/push';
 
 /** What the app has to tell people whichever screen they are on. One of each kind at a time. */
 export type Notice =
-  { kind: 'saveFailed' | 'readFailed' | 'keptAside' } | { kind: 'push'; message: PushMessage };
+  | { kind: 'saveFailed' | 'readFailed' | 'keptAside' }
+  | { kind: 'push'; message: PushMessage }
+  | { kind: 'updateReady'; applyUpdate: () => void };
 
 export const noticesStore = createStore<{ notices: Notice[] }>(() => ({ notices: [] }));
 

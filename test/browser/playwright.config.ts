@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'zh-TW',
     timezoneId: 'Asia/Taipei',
     actionTimeout: 30_000,
+    // Precaching the whole export would slow every test. offline.spec.ts allows it.
+    serviceWorkers: 'block',
   },
   projects: [
     {

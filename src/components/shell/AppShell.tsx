@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { openDay } from '@/components/calendar/dayLink';
 import { NowPlayingFrame } from '@/components/player/NowPlayingFrame';
 import { MOTION } from '@/constants/tokens';
+import { useOfflineCache } from '@/hooks/useOfflineCache';
 import { useReminderUpkeep } from '@/hooks/useReminderUpkeep';
 import { useLook } from '@/providers/LookProvider';
 import { Notices } from './Notices';
@@ -18,6 +19,7 @@ export function AppShell(): ReactElement {
     [canvas],
   );
   useReminderUpkeep(openDay);
+  useOfflineCache();
 
   return (
     <ThemeProvider value={theme}>

@@ -16,6 +16,16 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
       <Banner icon="notifications-outline" face="system" {...notice.message} onDismiss={dismiss} />
     );
   }
+  if (notice.kind === 'updateReady') {
+    return (
+      <Banner
+        icon="refresh-outline"
+        title={t('notice.updateReady.title')}
+        action={{ label: t('notice.updateReady.action'), onPress: notice.applyUpdate }}
+        onDismiss={dismiss}
+      />
+    );
+  }
   return (
     <Banner
       icon="alert-circle-outline"
