@@ -1,7 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('./scripts/metroConfig');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: path.join(__dirname, 'src/global.css'),
-});
+module.exports = createMetroConfig(__dirname);

@@ -1,10 +1,4 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('../scripts/metroConfig');
 
-const root = path.dirname(__dirname);
-
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [root] },
-  { input: path.join(root, 'src/global.css') },
-);
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
