@@ -1,6 +1,6 @@
-// Writes src/widget/images. Run `npx tsx plugins/widget/generateImages.ts` after changing the dial.
+// Writes src/widget/images. Run `npm run icons` after changing the dial.
 import { Resvg } from '@resvg/resvg-js';
-import { sectorPath, trigramPath } from '@/components/ui/dialShapes';
+import { sectorPath, SPOON_PATH, trigramPath } from '@/components/ui/dialShapes';
 import { DIAL, RADII } from '@/constants/tokens';
 import { bearingOf, DIRECTIONS, TRIGRAMS, type Direction } from '@/lib/directions';
 import { DIAL_IMAGE_PREFIX, REFERENCE_DIMENSIONS, WIDGET_SIZES } from '@/widget/constants';
@@ -10,8 +10,6 @@ import { writeIfChanged } from '../../scripts/writeIfChanged';
 
 const PIXEL_RATIO = 3;
 const DIAL_SIZE = 96;
-const SPOON_PATH =
-  'M0-52L3.2-46C3.8-40 2.2-34 2.4-20C2.5-12 4-8 8-4C12.5 1 14.5 7 14.5 15C14.5 28 8.5 37 0 37S-14.5 28-14.5 15C-14.5 7-12.5 1-8-4C-4-8-2.5-12-2.4-20C-2.2-34-3.8-40-3.2-46Z';
 const FONT_PATH =
   require.resolve('@expo-google-fonts/noto-serif-tc/700Bold/NotoSerifTC_700Bold.ttf');
 const sample = getWidgetContent('2027-01-08T12:00', 'zh-Hant') as DayContent;

@@ -8,7 +8,9 @@ const LATIN = String.fromCharCode(...Array.from({ length: 95 }, (_, offset) => 3
 function textOf(value: unknown, skippedKey: string): string {
   if (typeof value !== 'object' || value === null) return String(value);
   return Object.entries(value)
-    .map(([key, inner]) => (key === skippedKey ? '' : textOf(inner, skippedKey)))
+    .map(([key, inner]) =>
+      key === skippedKey || key === 'synonyms' ? '' : textOf(inner, skippedKey),
+    )
     .join('');
 }
 

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { BackupError, type BackupErrorCode, type SectionName } from '@/lib/backup';
 import { pickBackupFile } from '@/services/pickBackupFile';
 import { shareFile, type FileShared } from '@/services/shareFile';
-import { resumeShareCacheCleanup } from '@/services/shareFileCache';
 import {
   createBackupFile,
   parseBackupFile,
@@ -28,7 +27,6 @@ type ExportState =
 
 export function useBackupExport(): { state: ExportState; exportFile: () => Promise<void> } {
   const [state, setState] = useState<ExportState>({ status: 'idle' });
-  useEffect(() => resumeShareCacheCleanup(), []);
 
   async function exportFile(): Promise<void> {
     setState({ status: 'busy' });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import {
   leapMonthOf,
+  nearestSupported,
   parseTypedDate,
   toLunar,
   toSolar,
@@ -8,7 +9,6 @@ import {
   type LunarDate,
 } from '@/lib/calendar';
 import { attempt, type Attempt } from '@/lib/errors';
-import { nearestSupported } from '@/lib/finder';
 import { useToday } from './useNow';
 
 export const CONVERSIONS = ['toSolar', 'toLunar'] as const;

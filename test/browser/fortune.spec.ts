@@ -132,7 +132,7 @@ test('an unknown hour on 立春 shows both readings and each possible weight', a
 
 test('a direction opens the compass on that person', async ({ page }) => {
   await openApp(page, '/profile/me', saved(ME));
-  await button(page, '用羅盤找文昌：西北').click();
+  await button(page, /^文昌 西北$/).click();
   await expect(page).toHaveURL(encodeURI('/compass?mode=trigram&profile=me&target=文昌'));
   await expect(radio(page, '命卦')).toBeChecked();
   await page.goBack();

@@ -129,7 +129,7 @@ test('goes on under other screens, in a bar that covers nothing', async ({ page 
   await pick(page, { '大悲咒.mp3': sampleMp3(600) });
   await button(page, 'Play').click();
   await button(page, 'Back').click();
-  const opener = button(page, 'Open the player: 大悲咒, Playing');
+  const opener = button(page, '大悲咒 Playing');
   await expect(opener).toBeVisible();
   const dock = (await page.getByRole('tablist').boundingBox())!;
   expect(dock.y + dock.height).toBeLessThanOrEqual((await opener.boundingBox())!.y);

@@ -98,13 +98,18 @@ export function DatePickerSheet(
         <Chip
           opens
           label={w.month(month, 'short')}
-          spokenAs={t('pickMonth', { month: w.month(month) })}
+          spokenAs={t('pickMonth', { month: w.month(month, 'short') })}
           {...toggle('months')}
         />
       </MonthStepper>
       {/* As tall as six weeks, so that the arrows stay under the finger from month to month. */}
       <View className={panel === 'system' ? '' : 'min-h-88'}>
-        {panel === 'days' && <MonthGrid selected={date} onSelect={finish} />}
+        {panel === 'days' && (
+          // Seven 44-point cells need 308 points, more than a 320-point screen has inside the padding.
+          <View className="w-full min-w-[308px] self-center">
+            <MonthGrid selected={date} onSelect={finish} />
+          </View>
+        )}
         {panel === 'years' && (
           <NumberGrid
             label={t('pickYear', { year })}

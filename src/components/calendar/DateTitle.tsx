@@ -19,7 +19,7 @@ export function DateTitle({
   return (
     <>
       <Tap
-        aria-label={t('changeDate', { date: title })}
+        aria-label={t('changeDate', { date: detail ? `${title} ${detail}` : title })}
         onPress={() => setPicking(true)}
         className="min-h-touch max-w-full items-center justify-center"
       >

@@ -60,7 +60,9 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
     return stressed ? 'accent' : plain;
   };
   // Seven columns cannot stack, so a label grows only while a word of it still fits its cell.
-  const widestWord = TYPE.caption.size * (w.language === 'en' && notable ? 3.5 : 2.2);
+  const englishWordEms = notable ? 3.5 : 2.2;
+  const widestWord =
+    TYPE.caption.size * (w.language === 'en' ? englishWordEms : label.length + 0.2);
   const labelScale = Math.max(1, Math.min(props.scale, props.width / widestWord));
   const spoken = [
     w.date(date),

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { dotted } from '@/components/almanac/phrases';
 import {
   Button,
@@ -8,10 +8,12 @@ import {
   Field,
   ListRow,
   Section,
+  Separated,
   Sheet,
   Tap,
   Text,
 } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
@@ -81,20 +83,18 @@ function Tiles({
 function Groups(choosing: Choosing): ReactElement {
   const t = useMessages(datesMessages);
   const w = useWording();
+  const renderedGroups = useAfterFirstPaint() ? GROUPS : GROUPS.slice(0, 2);
   return (
-    <FlatList
-      data={GROUPS}
-      keyExtractor={({ name }) => name}
-      initialNumToRender={2}
-      maxToRenderPerBatch={2}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 16 }}
-      renderItem={({ item: { name, purposes } }) => (
-        <Section title={name === 'common' ? t('purpose.common') : w.names.category[name]}>
+    <View className="px-3">
+      {renderedGroups.map(({ name, purposes }) => (
+        <Section
+          key={name}
+          title={name === 'common' ? t('purpose.common') : w.names.category[name]}
+        >
           <Tiles purposes={purposes} {...choosing} />
         </Section>
-      )}
-    />
+      ))}
+    </View>
   );
 }
 
@@ -106,42 +106,40 @@ function Matches({
   const t = useMessages(datesMessages);
   const w = useWording();
   const { purposes, ambiguous } = searchPurposes(typed);
+  if (purposes.length === 0) {
+    return (
+      <View className="px-4">
+        <EmptyState
+          glyph={t('purpose.glyph')}
+          title={t('purpose.none')}
+          body={t('purpose.noneBody')}
+        >
+          <Button label={t('purpose.browse')} onPress={onBrowse} />
+        </EmptyState>
+      </View>
+    );
+  }
   return (
-    <FlatList
-      data={purposes}
-      keyExtractor={(purpose) => purpose}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: 4, paddingBottom: 16 }}
-      ItemSeparatorComponent={Divider}
-      ListHeaderComponent={
-        ambiguous ? (
-          <Text role="alert" aria-live="polite" bold tone="accent" className="px-4 py-2">
-            {t('purpose.which')}
-          </Text>
-        ) : null
-      }
-      ListEmptyComponent={
-        <View className="px-3">
-          <EmptyState
-            glyph={t('purpose.glyph')}
-            title={t('purpose.none')}
-            body={t('purpose.noneBody')}
-          >
-            <Button label={t('purpose.browse')} onPress={onBrowse} />
-          </EmptyState>
-        </View>
-      }
-      renderItem={({ item }) => (
-        <ListRow
-          label={capitalised(purposeName(item, w))}
-          detail={dotted(
-            w.names.category[categoryOfPurpose(item)],
-            purposeHints(item, w).join('、'),
-          )}
-          onPress={() => onChange(item)}
-        />
+    <View className="px-1">
+      {ambiguous && (
+        <Text role="alert" aria-live="polite" bold tone="accent" className="px-4 py-2">
+          {t('purpose.which')}
+        </Text>
       )}
-    />
+      <Separated by={<Divider />}>
+        {purposes.map((purpose) => (
+          <ListRow
+            key={purpose}
+            label={capitalised(purposeName(purpose, w))}
+            detail={dotted(
+              w.names.category[categoryOfPurpose(purpose)],
+              purposeHints(purpose, w).join('、'),
+            )}
+            onPress={() => onChange(purpose)}
+          />
+        ))}
+      </Separated>
+    </View>
   );
 }
 
@@ -182,11 +180,14 @@ export function PurposeSheet({ purpose, onChange, onClear, onClose }: Props): Re
           clearButtonMode="while-editing"
         />
       </View>
-      {typed.trim() === '' ? (
-        <Groups purpose={purpose} onChange={choose} />
-      ) : (
-        <Matches typed={typed} onChange={choose} onBrowse={() => setTyped('')} />
-      )}
+      {/* Not a FlatList: this sheet mounts inside one, where a nested FlatList does not scroll on web. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-4">
+        {typed.trim() === '' ? (
+          <Groups purpose={purpose} onChange={choose} />
+        ) : (
+          <Matches typed={typed} onChange={choose} onBrowse={() => setTyped('')} />
+        )}
+      </ScrollView>
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { openDay } from '@/components/calendar/dayLink';
 import { Segmented } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useToday } from '@/hooks/useNow';
-import { nearestSupported } from '@/lib/finder';
+import { nearestSupported } from '@/lib/calendar';
 import { datesMessages } from '@/locales/dates';
 
 const SEGMENTS = ['dates', 'search', 'day', 'convert'] as const;

@@ -24,13 +24,8 @@ export function ActivityRow({ record, side }: { record: DayRecord; side: SealKin
 
   return (
     <View className={`px-3 py-2 ${english ? '' : 'flex-row items-start gap-1'}`}>
-      <Ask
-        topic={side}
-        record={record}
-        aria-label={t(side)}
-        className="flex-row items-center gap-3 p-0.5"
-      >
-        <Seal kind={side} />
+      <Ask topic={side} record={record} className="flex-row items-center gap-3 p-0.5">
+        <Seal kind={side} label={english ? undefined : t(side)} />
         {english && (
           <Text variant="heading" tone={side === 'suitable' ? 'accent' : 'text'}>
             {t(side)}

@@ -50,7 +50,6 @@ export function Masthead({ record }: { record: DayRecord }): ReactElement {
               key={period}
               topic={period}
               record={record}
-              aria-label={w.pillar(pillar, period)}
               className={`items-center py-2 ${stacked ? 'flex-1' : 'w-13 justify-center'} ${period === 'day' ? 'bg-tint' : ''}`}
             >
               <Text

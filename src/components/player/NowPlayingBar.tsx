@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { COLUMN, IconButton, Tap } from '@/components/ui';
-import { useStatusLine } from '@/hooks/player/useStatusLine';
 import { useMessages } from '@/hooks/useMessages';
 import { playerMessages } from '@/locales/player';
 import { playOrPause, stop } from '@/stores/player/controls';
@@ -15,7 +14,6 @@ export function NowPlayingBar(): ReactElement {
   const t = useMessages(playerMessages);
   const title = useStore(playbackStore, (playback) => playback.title);
   const action = useStore(playbackStore, ({ status }) => (status === 'playing' ? 'pause' : 'play'));
-  const status = useStatusLine();
   const { bottom } = useSafeAreaInsets();
   return (
     <View
@@ -26,7 +24,7 @@ export function NowPlayingBar(): ReactElement {
     >
       <View className={`${COLUMN} flex-row items-center gap-1 pr-2`}>
         <Tap
-          aria-label={t('open', { title, status })}
+          accessibilityHint={t('open')}
           onPress={() => router.navigate('/player')}
           className="min-h-row flex-1 justify-center py-1.5 pl-4"
         >

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { ClashedPeople } from '@/components/almanac/ClashedPeople';
 import { openCompass } from '@/components/almanac/compassLink';
 import { MiniDial } from '@/components/almanac/MiniDial';
-import { clashLine } from '@/components/almanac/phrases';
 import { Card, Divider, GradientBlock, Separated, Tap, Text } from '@/components/ui';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
@@ -30,13 +29,13 @@ export function DirectionsCard({
       mode,
       label: t(mode),
       value: compassPoint[record[`${mode}Dir`]],
-      spoken: `${t(mode)} ${direction[record[`${mode}Dir`]]}`,
+      fullDirection: direction[record[`${mode}Dir`]],
     })),
     {
       mode: 'clash' as const,
       label: t('clashLabel', { sign: sign[record.clashZodiac] }),
       value: t('shaShort', { direction: direction[clashDir], point: compassPoint[clashDir] }),
-      spoken: clashLine(record, w),
+      fullDirection: direction[clashDir],
     },
   ];
 
@@ -48,10 +47,11 @@ export function DirectionsCard({
         </GradientBlock>
         <View className={`flex-1 ${stacked ? '' : 'flex-row'}`}>
           <Separated by={stacked ? <Divider /> : <View className="my-3.5 w-px bg-line" />}>
-            {cells.map(({ mode, label, value, spoken }) => (
+            {cells.map(({ mode, label, value, fullDirection }) => (
               <Tap
                 key={mode}
-                aria-label={spoken}
+                // English abbreviates the direction, which a screen reader would spell out.
+                aria-label={english ? `${label} ${value}, ${fullDirection}` : `${label} ${value}`}
                 onPress={() => openCompass(mode, live ? undefined : record.solarDate)}
                 className={`min-h-touch grow items-center py-1 ${stacked ? 'flex-row flex-wrap justify-between gap-x-2 px-3' : 'justify-center'}`}
               >

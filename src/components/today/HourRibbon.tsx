@@ -50,10 +50,9 @@ export function HourRibbon({ record }: { record: DayRecord }): ReactElement {
   const now = hours.find(({ branch }) => branch === current);
   const nowLine = now && t('nowHour', { hour: w.hour(now.branch), range: w.hourRange(now.branch) });
   const good = w.list(hours.filter((hour) => hour.good).map(({ branch }) => w.hourRange(branch)));
-  const spoken = `${t('goodHours')} ${good}${now ? `. ${nowLine} ${verdictOf(now, w)}` : ''}`;
 
   return (
-    <Ask topic="hours" record={record} aria-label={spoken} className="-mb-1 gap-1 px-1">
+    <Ask topic="hours" record={record} className="-mb-1 gap-1 px-1">
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label" bold>
           {t('goodHours')}
@@ -67,7 +66,7 @@ export function HourRibbon({ record }: { record: DayRecord }): ReactElement {
           </Text>
         )}
       </View>
-      <View className="flex-row gap-0.5">
+      <View role="img" aria-label={`${t('goodHours')} ${good}`} className="flex-row gap-0.5">
         {hours.map((hour) => (
           <Cell key={hour.branch} hour={hour} isNow={hour === now} />
         ))}

@@ -54,6 +54,7 @@ export function QuickCards({ date, live, onPickDate }: Props): ReactElement {
   const perPage = folded || narrow ? 1 : 2;
   const pages = cards.length / perPage;
   const { month, day } = solarParts(date);
+  const shortDate = t('shortDate', { month, day, name: w.month(month, 'short') });
   // English at a large size has no room for a label and its value on one line.
   const oneLine = folded && !(w.language === 'en' && narrow);
   const lines = TYPE.value.line + (oneLine ? 0 : TYPE.caption.line);
@@ -64,7 +65,7 @@ export function QuickCards({ date, live, onPickDate }: Props): ReactElement {
       style={{ height: Math.max(SIZES.touch, lines * scale + (folded ? 0 : 10)) }}
     >
       <Tap
-        aria-label={`${t('lookUp')} ${w.date(date)}`}
+        aria-label={`${t('lookUp')} ${shortDate}, ${w.date(date)}`}
         onPress={onPickDate}
         className="min-w-16 items-center justify-center rounded-cell bg-tint px-2"
       >
@@ -75,7 +76,7 @@ export function QuickCards({ date, live, onPickDate }: Props): ReactElement {
         )}
         <View className="flex-row items-center gap-0.5">
           <Text bold tone="accent" variant={w.language === 'en' || narrow ? 'label' : 'body'}>
-            {t('shortDate', { month, day, name: w.month(month, 'short') })}
+            {shortDate}
           </Text>
           <Icon name="chevron-down" tone="accent" size={14} />
         </View>

@@ -93,6 +93,7 @@ export function Screen({ children, ...props }: PropsWithChildren<Props>): ReactE
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[page, { gap: 8 }, footer ? { paddingBottom: 8 } : null]}
         >

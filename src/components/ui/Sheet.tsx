@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -30,7 +31,7 @@ export function Sheet(props: PropsWithChildren<Props>): ReactElement {
   const { title, face, onClose, scroll = true, footer, children } = props;
   const t = useMessages(commonMessages);
   const insets = useSafeAreaInsets();
-  const below = useSharedValue(RISE);
+  const below = useSharedValue(useReducedMotion() ? 0 : RISE);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: below.get() }] }));
 
   useEffect(() => noteOpenSheet(), []);

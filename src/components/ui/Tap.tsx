@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
+import { KEYBOARD_PROPS } from './keyboardProps';
 
 const FEEDBACK =
   'active:opacity-70 motion-safe:active:dip web:transition-[opacity,transform] web:duration-press';
@@ -11,6 +12,7 @@ export function Tap({ className = '', disabled, ...rest }: PressableProps): Reac
       role="button"
       disabled={disabled}
       className={`${FEEDBACK} ${disabled ? 'opacity-40' : ''} ${className}`}
+      {...KEYBOARD_PROPS}
       {...rest}
     />
   );

@@ -38,3 +38,7 @@ export function trigramPath(trigram: Trigram, width: number, base: number): stri
     })
     .join('');
 }
+
+/** The spoon's outline on a mirror of radius 57, with its handle pointing up. */
+export const SPOON_PATH =
+  'M0-52L3.2-46C3.8-40 2.2-34 2.4-20C2.5-12 4-8 8-4C12.5 1 14.5 7 14.5 15C14.5 28 8.5 37 0 37S-14.5 28-14.5 15C-14.5 7-12.5 1-8-4C-4-8-2.5-12-2.4-20C-2.2-34-3.8-40-3.2-46Z';

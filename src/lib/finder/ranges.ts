@@ -1,13 +1,6 @@
 import * as z from 'zod/mini';
 import { endsOfRange, LONGEST_RANGE, type DateRange } from '../almanac';
-import {
-  addDays,
-  dateOfDay,
-  FIRST_DATE,
-  LAST_DATE,
-  parseTypedDate,
-  type IsoDate,
-} from '../calendar';
+import { addDays, dateOfDay, nearestSupported, parseTypedDate, type IsoDate } from '../calendar';
 import { attempt } from '../errors';
 import { range } from '../numbers';
 
@@ -38,11 +31,6 @@ export const typedRangeSchema = z.pipe(
     return from && to && read('to', () => endsOfRange({ from, to })) ? { from, to } : z.NEVER;
   }),
 );
-
-export function nearestSupported(date: IsoDate): IsoDate {
-  if (date < FIRST_DATE) return FIRST_DATE;
-  return date > LAST_DATE ? LAST_DATE : date;
-}
 
 /** Stops early where the tables end. */
 export function daysFrom(start: IsoDate, days: number): DateRange {

@@ -13,7 +13,7 @@ import type { Wording } from '@/locales/wording';
 import { Highlight } from '../Highlight';
 import { SavedPeople } from '../SavedPeople';
 import { ScrollHere } from '../ScrollHere';
-import { useAfterFirstPaint } from '../useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { Verse } from '../Verse';
 import { weighingName, weightName } from './weightWording';
 

@@ -16,7 +16,7 @@ import { useSaved } from '@/hooks/useSaved';
 import { commonMessages } from '@/locales/common';
 import { fortuneMessages } from '@/locales/fortune';
 import { profilesStore } from '@/stores/profiles';
-import { useAfterFirstPaint } from '../useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { PersonRow } from './PersonRow';
 
 const ROWS_IN_VIEW = 9;

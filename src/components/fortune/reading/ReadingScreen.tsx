@@ -12,7 +12,7 @@ import { fortuneNamesMessages } from '@/locales/fortuneNames';
 import { readingMessages } from '@/locales/reading';
 import { BoneCard } from '../bones/BoneCard';
 import { SavedPeople } from '../SavedPeople';
-import { useAfterFirstPaint } from '../useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { WhyButton } from '../WhyButton';
 import { BirthFacts } from './BirthFacts';
 import { SectorList, StarList } from './DirectionLists';

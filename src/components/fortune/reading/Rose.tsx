@@ -90,10 +90,7 @@ export function Rose(shown: Shown): ReactElement {
         return (
           <Tap
             key={sector.name}
-            aria-label={t('directions.open', {
-              name,
-              direction: w.names.direction[sector.direction],
-            })}
+            accessibilityHint={t('directions.open')}
             onPress={() => openCompass(shown, sector.name)}
             className="absolute items-center justify-center"
             style={spotAt(bearingOf(sector.direction), 0.7)}
@@ -110,10 +107,7 @@ export function Rose(shown: Shown): ReactElement {
       {stars.map((star) => (
         <Tap
           key={star.name}
-          aria-label={t('directions.open', {
-            name: names(`star.${star.name}`),
-            direction: w.names.direction[star.direction],
-          })}
+          accessibilityHint={t('directions.open')}
           onPress={() => openCompass(shown, star.name)}
           className="absolute items-center justify-center"
           style={spotAt(cornerOf(star), 1.4)}

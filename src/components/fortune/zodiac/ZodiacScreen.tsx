@@ -14,7 +14,7 @@ import { zodiacMessages } from '@/locales/zodiac';
 import { SavedPeople } from '../SavedPeople';
 import { ScrollHere } from '../ScrollHere';
 import { signGlyph } from '../signGlyph';
-import { useAfterFirstPaint } from '../useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { WhyButton } from '../WhyButton';
 import { MonthCard } from './MonthCard';
 import { SignPicker, YearPicker } from './Pickers';
