@@ -5,10 +5,8 @@ const { withNativeWind } = require('nativewind/metro');
 /** The bundler configuration shared by the release root and the dev root. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  // Inline requires evaluate a module on first use, so start-up runs only what Today needs.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
-  });
+  // By default each Chinese character becomes a six-byte escape, which slows parsing at start-up.
+  config.transformer.minifierConfig.output.ascii_only = false;
   return withNativeWind(config, { input: path.join(__dirname, '../src/global.css') });
 }
 

@@ -1,5 +1,1 @@
-import { lazyScreen } from '@/components/ui';
-
-export default lazyScreen(() =>
-  import('@/components/reminders/RemindersScreen').then((m) => m.RemindersScreen),
-);
+export { RemindersScreen as default } from '@/components/lazyScreens';

@@ -1,5 +1,4 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { loadFonts } from '@/services/fonts';
 import { hideSplash } from '@/services/splash';
 import { followClock } from '@/stores/clock';
@@ -7,6 +6,7 @@ import { profilesStore } from '@/stores/profiles';
 import { remindersStore } from '@/stores/reminders';
 import { settingsStore } from '@/stores/settings';
 import { weatherStore } from '@/stores/weather';
+import { GestureRoot } from './GestureRoot';
 import { LanguageProvider } from './LanguageProvider';
 import { LookProvider } from './LookProvider';
 
@@ -30,10 +30,10 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement | nu
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <LanguageProvider>
         <LookProvider>{children}</LookProvider>
       </LanguageProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

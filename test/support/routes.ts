@@ -39,7 +39,7 @@ export const ROUTES: Route[] = [
   {
     path: '/month/2027-02',
     entry: { fromPath: '/', role: 'button', name: '月曆', expectedText: '神明聖誕' },
-    mainAction: { role: 'button', name: '下個月', expectedText: '驚蟄' },
+    mainAction: { role: 'button', name: '下個月', expectedText: '春分' },
   },
   {
     path: '/day/2027-02-06',

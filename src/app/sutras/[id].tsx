@@ -1,10 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { lazyScreen } from '@/components/ui';
-
-const ReaderScreen = lazyScreen(() =>
-  import('@/components/sutras/screens').then((m) => m.ReaderScreen),
-);
+import { ReaderScreen } from '@/components/lazyScreens';
 
 export default function SutraRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,5 +1,1 @@
-import { lazyScreen } from '@/components/ui';
-
-export default lazyScreen(() =>
-  import('@/components/sutras/screens').then((m) => m.SutraListScreen),
-);
+export { SutraListScreen as default } from '@/components/lazyScreens';

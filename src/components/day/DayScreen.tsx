@@ -4,7 +4,15 @@ import { View } from 'react-native';
 import { HourList } from '@/components/almanac/HourList';
 import { DateTitle } from '@/components/calendar/DateTitle';
 import { ShareDayButtons } from '@/components/dates/ShareDayButtons';
-import { Banner, Footnote, IconButton, Screen, Section, type Action } from '@/components/ui';
+import {
+  Banner,
+  Deferred,
+  Footnote,
+  IconButton,
+  Screen,
+  Section,
+  type Action,
+} from '@/components/ui';
 import { WhyHost } from '@/components/why/WhyHost';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
@@ -69,12 +77,14 @@ export function DayScreen({ date }: { date: IsoDate }): ReactElement {
           <SpiritRows record={record} />
         </DoubleRule>
         <Footnote>{t('tapToLearn')}</Footnote>
-        <ShareDayButtons key={date} date={date} />
-        <Section title={t('hours')}>
-          <HourGrid record={record} />
-          <HourList record={record} />
-        </Section>
-        <Footnote>{common('folkCustom')}</Footnote>
+        <Deferred>
+          <ShareDayButtons key={date} date={date} />
+          <Section title={t('hours')}>
+            <HourGrid record={record} />
+            <HourList record={record} />
+          </Section>
+          <Footnote>{common('folkCustom')}</Footnote>
+        </Deferred>
       </Screen>
     </WhyHost>
   );

@@ -2,7 +2,8 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { Field, Footnote, IconButton, Screen, Section } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
-import { MAX_QUERY_LENGTH, searchDreams } from '@/lib/dreams';
+import { usePreload } from '@/hooks/usePreload';
+import { loadSearchIndex, MAX_QUERY_LENGTH, searchDreams } from '@/lib/dreams';
 import { attempt } from '@/lib/errors';
 import { commonMessages } from '@/locales/common';
 import { dreamsMessages } from '@/locales/dreams';
@@ -11,6 +12,8 @@ import { CategoryGrid } from './CategoryGrid';
 import { Results } from './Results';
 import { Suggestions } from './Suggestions';
 
+const PRELOADERS = [loadSearchIndex];
+
 export function SearchScreen(): ReactElement {
   const t = useMessages(dreamsMessages);
   const common = useMessages(commonMessages);
@@ -18,8 +21,9 @@ export function SearchScreen(): ReactElement {
   const field = useRef<TextInput>(null);
   const scroller = useRef<ScrollView>(null);
   const [query, setQuery] = useState('');
-  const { value: entries, error } = attempt(() => searchDreams(query, language));
   const isBlank = query.trim() === '';
+  const { value: entries, error } = attempt(() => (isBlank ? [] : searchDreams(query, language)));
+  usePreload(PRELOADERS);
 
   function pick(suggestion: string): void {
     setQuery(suggestion);

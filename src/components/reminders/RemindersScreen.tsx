@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { RowGroup, Screen, Skeleton } from '@/components/ui';
+import { Deferred, RowGroup, Screen, Skeleton } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useSaved } from '@/hooks/useSaved';
 import { reminderNoticesMessages } from '@/locales/reminderNotices';
@@ -23,13 +23,15 @@ function Reminders(): ReactElement {
       <DeliveryBanners />
       <LunarDaysCard />
       <Timing />
-      <CustomDates />
-      <FastDays />
-      <ComingReminders />
-      <RowGroup className="mt-2">
-        {canNotify && <TestRow />}
-        <ExportRow />
-      </RowGroup>
+      <Deferred>
+        <CustomDates />
+        <FastDays />
+        <ComingReminders />
+        <RowGroup className="mt-2">
+          {canNotify && <TestRow />}
+          <ExportRow />
+        </RowGroup>
+      </Deferred>
     </>
   );
 }

@@ -1,75 +1,93 @@
-import { useState, type ReactElement } from 'react';
-import { flushSync } from 'react-dom';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useRef, useState, type MouseEvent, type PointerEvent, type ReactElement } from 'react';
+import { Animated, View } from 'react-native';
 import { MOTION } from '@/constants/tokens';
+import { useLook } from '@/providers/LookProvider';
+import { createTiming } from './animation';
 import type { PagerProps } from './Pager';
 
-const SLOP = 12;
-/** A flick counts as the distance that it would cover in this many seconds. */
-const FLICK_SECONDS = 0.15;
-const TURN_AT = 0.25;
+const DRAG_THRESHOLD_PX = 12;
+const PAGE_CHANGE_THRESHOLD_PX = 48;
 
-/** react-native-pager-view has no web build. Neighbours are drawn only while the pages move. */
+/** react-native-pager-view has no web build. Adjacent pages are rendered only while moving. */
 export function Pager({
   page,
   hasPage = () => true,
   renderPage,
   onChange,
 }: PagerProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const [moving, setMoving] = useState(false);
-  const offset = useSharedValue(0);
-  const dragged = useSharedValue(false);
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const { reducedMotion } = useLook();
+  const [isMoving, setIsMoving] = useState(false);
+  const [translateX] = useState(() => new Animated.Value(0));
+  const gesture = useRef({ startX: 0, isPressed: false, isDrag: false });
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-2 * SLOP, 2 * SLOP])
-    .onStart(() => {
-      setMoving(true);
-      dragged.set(true);
-    })
-    .onUpdate(({ translationX }) => offset.set(translationX))
-    .onEnd(({ translationX, velocityX }, released) => {
-      const step = -Math.sign(translationX);
-      const reach = -step * (translationX + velocityX * FLICK_SECONDS);
-      if (released && reach > width * TURN_AT && hasPage(page + step)) {
-        // The page and the offset must change in one frame.
-        flushSync(() => onChange(page + step));
-        offset.set(translationX + step * width);
-      }
-      offset.set(withTiming(0, { duration: MOTION.fade }, (rested) => rested && setMoving(false)));
+  function settlePage(): void {
+    createTiming(translateX, 0, reducedMotion ? 0 : MOTION.fade).start(({ finished }) => {
+      if (finished) setIsMoving(false);
     });
+  }
+
+  function handlePointerDown(event: PointerEvent): void {
+    // React also bubbles events from a page's sheets, which are portals outside this element.
+    const isPressed = event.currentTarget.contains(event.target as Node);
+    gesture.current = { startX: event.clientX, isPressed, isDrag: false };
+  }
+
+  function handlePointerMove(event: PointerEvent): void {
+    if (!gesture.current.isPressed || event.buttons === 0) return;
+    const distance = event.clientX - gesture.current.startX;
+    if (!gesture.current.isDrag && Math.abs(distance) > DRAG_THRESHOLD_PX) {
+      gesture.current.isDrag = true;
+      event.currentTarget.setPointerCapture(event.pointerId);
+      setIsMoving(true);
+    }
+    if (gesture.current.isDrag) translateX.setValue(distance);
+  }
+
+  function handlePointerUp(event: PointerEvent): void {
+    const { startX, isPressed, isDrag } = gesture.current;
+    gesture.current.isPressed = false;
+    const distance = event.clientX - startX;
+    const pageStep = -Math.sign(distance);
+    const isSwipe = isPressed && isDrag && Math.abs(distance) > PAGE_CHANGE_THRESHOLD_PX;
+    if (isSwipe && hasPage(page + pageStep)) {
+      onChange(page + pageStep);
+      translateX.setValue(distance + pageStep * event.currentTarget.clientWidth);
+    }
+    if (isDrag || isMoving) settlePage();
+  }
+
+  /** The browser cancels the pointer when it starts a vertical scroll. */
+  function handlePointerCancel(): void {
+    gesture.current.isPressed = false;
+    settlePage();
+  }
+
+  /** A mouse drag ends with a click event. `detail` is 0 for a click from the keyboard. */
+  function suppressClickAfterDrag(event: MouseEvent): void {
+    if (gesture.current.isDrag && event.detail > 0) event.stopPropagation();
+  }
 
   return (
-    // A mouse drag ends in a click on whatever it began on.
     <div
-      style={{ display: 'contents' }}
-      onPointerDownCapture={() => dragged.set(false)}
-      onClickCapture={(click) => dragged.get() && click.detail > 0 && click.stopPropagation()}
+      className="swipe-area flex flex-1 select-none overflow-hidden"
+      onPointerDown={handlePointerDown}
+      onPointerMove={handlePointerMove}
+      onPointerUp={handlePointerUp}
+      onPointerCancel={handlePointerCancel}
+      onClickCapture={suppressClickAfterDrag}
     >
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <View
-          className="swipe-area flex-1 overflow-hidden"
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          <Animated.View style={[{ flex: 1 }, sliding]}>
-            {(moving ? [page - 1, page, page + 1] : [page]).filter(hasPage).map((shown) => (
-              <View
-                key={shown}
-                aria-hidden={shown !== page}
-                className="absolute h-full w-full"
-                style={{ left: `${(shown - page) * 100}%` }}
-              >
-                {renderPage(shown)}
-              </View>
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <Animated.View style={{ flex: 1, transform: [{ translateX }] }}>
+        {(isMoving ? [page - 1, page, page + 1] : [page]).filter(hasPage).map((pageIndex) => (
+          <View
+            key={pageIndex}
+            aria-hidden={pageIndex !== page}
+            className="absolute h-full w-full"
+            style={{ left: `${(pageIndex - page) * 100}%` }}
+          >
+            {renderPage(pageIndex)}
+          </View>
+        ))}
+      </Animated.View>
     </div>
   );
 }

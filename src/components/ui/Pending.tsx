@@ -24,9 +24,9 @@ export function Pending({ failed, load }: { failed: boolean; load: () => void })
 export function lazyScreen<Props extends object>(
   fetchScreen: () => Promise<ComponentType<Props>>,
   { tab = false } = {},
-): ComponentType<Props> {
+): ComponentType<Props> & { preload: () => void } {
   const source = lazy(fetchScreen);
-  return function LazyScreen(props: Props): ReactElement {
+  function LazyScreen(props: Props): ReactElement {
     const { value: Loaded, ...pending } = useLazy(source);
     if (Loaded) return <Loaded {...props} />;
     return (
@@ -34,5 +34,6 @@ export function lazyScreen<Props extends object>(
         <Pending {...pending} />
       </Screen>
     );
-  };
+  }
+  return Object.assign(LazyScreen, { preload: source.getState().load });
 }

@@ -1,17 +1,18 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION, SIZES } from '@/constants/tokens';
 import { useMessages } from '@/hooks/useMessages';
 import { commonMessages } from '@/locales/common';
+import { useLook } from '@/providers/LookProvider';
 import { noteOpenSheet } from '@/stores/openSheets';
+import { createTiming } from './animation';
 import { IconButton } from './Button';
 import { Text, type TypeChoice } from './Text';
 
@@ -24,21 +25,19 @@ interface Props extends Pick<TypeChoice, 'face'> {
   footer?: ReactNode;
 }
 
-const RISE = 160;
+const SLIDE_DISTANCE = 160;
 
 /** Open for as long as it is mounted. */
 export function Sheet(props: PropsWithChildren<Props>): ReactElement {
   const { title, face, onClose, scroll = true, footer, children } = props;
   const t = useMessages(commonMessages);
   const insets = useSafeAreaInsets();
-  const below = useSharedValue(useReducedMotion() ? 0 : RISE);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: below.get() }] }));
+  const { reducedMotion } = useLook();
+  const [translateY] = useState(() => new Animated.Value(reducedMotion ? 0 : SLIDE_DISTANCE));
 
   useEffect(() => noteOpenSheet(), []);
 
-  useEffect(() => {
-    below.set(withTiming(0, { duration: MOTION.sheet, easing: Easing.out(Easing.cubic) }));
-  }, [below]);
+  useEffect(() => createTiming(translateY, 0, MOTION.sheet).start(), [translateY]);
 
   return (
     <Modal
@@ -55,7 +54,7 @@ export function Sheet(props: PropsWithChildren<Props>): ReactElement {
             style={[
               { zIndex: 1, width: '100%', maxWidth: SIZES.content },
               { flexShrink: 1, flexGrow: scroll ? 0 : 1 },
-              rising,
+              { transform: [{ translateY }] },
             ]}
           >
             <View

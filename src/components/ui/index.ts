@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
+export * from './Deferred';
 export * from './EmptyState';
 export * from './Field';
 export * from './GatewayRow';

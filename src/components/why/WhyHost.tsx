@@ -1,20 +1,14 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { createContext, use, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { PressableProps } from 'react-native';
 import { Pending, Sheet, Tap } from '@/components/ui';
 import { lazy, useLazy } from '@/hooks/useLazy';
 import { useMessages } from '@/hooks/useMessages';
+import { usePreload } from '@/hooks/usePreload';
 import { commonMessages } from '@/locales/common';
 import type { Question } from './AnswerSheet';
 
 const answers = lazy(() => import('./AnswerSheet'));
-const FETCH_AFTER_MS = 1000;
+const PRELOADERS = [answers.getState().load];
 const AskContext = createContext<(question: Question) => void>(() => undefined);
 
 function LoadedAnswer(props: Question & { onClose: () => void }): ReactElement | null {
@@ -34,10 +28,7 @@ function LoadedAnswer(props: Question & { onClose: () => void }): ReactElement |
 export function WhyHost({ children }: PropsWithChildren): ReactElement {
   const [question, setQuestion] = useState<Question>();
 
-  useEffect(() => {
-    const timer = setTimeout(answers.getState().load, FETCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  usePreload(PRELOADERS);
 
   return (
     <AskContext value={setQuestion}>

@@ -1,3 +1,3 @@
 export { browseDreams, countDreams, DREAM_CATEGORIES } from './entries';
 export type { DreamCategory, DreamEntry } from './entries';
-export { MAX_QUERY_LENGTH, searchDreams } from './search';
+export { loadSearchIndex, MAX_QUERY_LENGTH, searchDreams } from './search';

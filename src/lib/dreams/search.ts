@@ -1,7 +1,7 @@
 import { InputError } from '@/lib/errors';
 import type { Language } from '@/lib/language';
 import { ALL_DREAMS, type Dream, type DreamEntry, entryIn } from './entries';
-import { buildLexicon } from './lexicon';
+import { buildLexicon, type Lexicon, type Term } from './lexicon';
 import { findMentions, type Mention, sensesOf } from './mentions';
 import { rankDreams } from './rank';
 import { HAN_CHARACTER, toUnits } from './units';
@@ -9,9 +9,27 @@ import { HAN_CHARACTER, toUnits } from './units';
 export const MAX_QUERY_LENGTH = 500;
 const MAX_RESULTS = 20;
 
-const LEXICON = buildLexicon(ALL_DREAMS);
-const NAMING_TERMS = [...LEXICON.terms.values()].filter(({ dream }) => dream);
 const PREAMBLE = new Set(toUnits('我昨晚夢見到了。I dream dreamt dreamed of about a'));
+
+interface SearchIndex {
+  lexicon: Lexicon;
+  /** The terms that identify an entry without a second term. */
+  namingTerms: Term[];
+}
+
+let cachedIndex: SearchIndex | undefined;
+
+/** Builds the index on the first call. A screen can call it ahead of the first query. */
+export function loadSearchIndex(): SearchIndex {
+  if (!cachedIndex) {
+    const lexicon = buildLexicon(ALL_DREAMS);
+    cachedIndex = {
+      lexicon,
+      namingTerms: [...lexicon.terms.values()].filter(({ dream }) => dream),
+    };
+  }
+  return cachedIndex;
+}
 
 /** The scenes that a word takes part in: 蛇 leads on to 被蛇咬. */
 function scenesWith(mention: Mention): Dream[] {
@@ -22,13 +40,14 @@ function scenesWith(mention: Mention): Dream[] {
 
 /** The entries with a wording that holds the fragment: the shortest first, keywords among equals. */
 function dreamsWordedWith(fragment: string): Dream[] {
-  return NAMING_TERMS.filter(({ key }) => key.includes(fragment))
+  return loadSearchIndex()
+    .namingTerms.filter(({ key }) => key.includes(fragment))
     .sort((a, b) => a.key.length - b.key.length || Number(b.isKeyword) - Number(a.isKeyword))
     .flatMap(({ dream }) => dream ?? []);
 }
 
 function findDreams(units: string[]): Dream[] {
-  const mentions = findMentions(LEXICON, units);
+  const mentions = findMentions(loadSearchIndex().lexicon, units);
   const ranked = rankDreams(mentions, units);
   if (ranked.length > 1) return ranked;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateField } from '@/components/calendar/DateField';
-import { Card, Screen, Segmented } from '@/components/ui';
+import { Card, Deferred, Screen, Segmented } from '@/components/ui';
 import { CONVERSIONS, useConverter, type Converter } from '@/hooks/useConverter';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
@@ -64,7 +64,7 @@ export function ConvertScreen(): ReactElement {
         )}
       </Card>
       {date.value ? <Converted date={date.value} conversion={conversion} /> : null}
-      {lunar && <Anniversaries lunar={lunar} />}
+      <Deferred>{lunar && <Anniversaries lunar={lunar} />}</Deferred>
     </Screen>
   );
 }

@@ -63,7 +63,7 @@ export function FinderScreen(): ReactElement {
         <FlatList
           data={candidates}
           keyExtractor={({ date }) => date}
-          initialNumToRender={4}
+          initialNumToRender={2}
           maxToRenderPerBatch={4}
           windowSize={7}
           keyboardShouldPersistTaps="handled"

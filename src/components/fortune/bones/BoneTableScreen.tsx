@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, memo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, Card, Chip, Footnote, Screen, Tag, Text } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
 import { boneTable, type BoneWeightEntry } from '@/lib/fortune';
@@ -13,7 +14,6 @@ import type { Wording } from '@/locales/wording';
 import { Highlight } from '../Highlight';
 import { SavedPeople } from '../SavedPeople';
 import { ScrollHere } from '../ScrollHere';
-import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { Verse } from '../Verse';
 import { weighingName, weightName } from './weightWording';
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DreamsScreen } from '@/components/lazyScreens';
 import {
   Button,
   Chip,
@@ -11,15 +12,32 @@ import {
   Section,
   Skeleton,
 } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useMessages } from '@/hooks/useMessages';
+import { usePreload } from '@/hooks/usePreload';
 import { useSaved } from '@/hooks/useSaved';
 import { commonMessages } from '@/locales/common';
 import { fortuneMessages } from '@/locales/fortune';
 import { profilesStore } from '@/stores/profiles';
-import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
+import {
+  BoneTableScreen,
+  EditProfileScreen,
+  NewProfileScreen,
+  ReadingScreen,
+  ZodiacScreen,
+} from '../screens';
 import { PersonRow } from './PersonRow';
 
 const ROWS_IN_VIEW = 9;
+
+const PRELOADERS = [
+  ReadingScreen,
+  NewProfileScreen,
+  EditProfileScreen,
+  ZodiacScreen,
+  BoneTableScreen,
+  DreamsScreen,
+].map((screen) => screen.preload);
 
 const GATEWAYS = [
   { name: 'zodiac', href: '/zodiac', gradient: 'zodiac' },
@@ -55,6 +73,7 @@ function People(): ReactElement {
 export function FortuneScreen(): ReactElement {
   const t = useMessages(fortuneMessages);
   const common = useMessages(commonMessages);
+  usePreload(PRELOADERS);
   return (
     <Screen
       tab

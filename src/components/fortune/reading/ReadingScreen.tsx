@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { birthLine } from '@/components/profiles/birthWording';
-import { Card, Chip, Divider, Footnote, Screen, Text } from '@/components/ui';
+import { Card, Chip, Deferred, Divider, Footnote, Screen, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
 import { readProfile } from '@/lib/fortune';
@@ -12,7 +12,6 @@ import { fortuneNamesMessages } from '@/locales/fortuneNames';
 import { readingMessages } from '@/locales/reading';
 import { BoneCard } from '../bones/BoneCard';
 import { SavedPeople } from '../SavedPeople';
-import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { WhyButton } from '../WhyButton';
 import { BirthFacts } from './BirthFacts';
 import { SectorList, StarList } from './DirectionLists';
@@ -60,7 +59,6 @@ function Reading({ profile }: { profile: BirthProfile }): ReactElement {
   const [chosenYear, setChosenYear] = useState(0);
   const reading = result.alternative?.springYear === chosenYear ? result.alternative : result;
   const shown = { profile, reading };
-  const painted = useAfterFirstPaint();
   return (
     <Screen
       dial
@@ -81,16 +79,14 @@ function Reading({ profile }: { profile: BirthProfile }): ReactElement {
         <Divider />
         <ElementPanel {...shown} />
       </Card>
-      <BoneCard profile={profile} result={result} />
-      {painted && (
-        <>
-          <BirthFacts profile={profile} result={result} />
-          <SectorList kind="good" {...shown} />
-          <SectorList kind="bad" {...shown} />
-          <StarList {...shown} />
-          <Footnote>{`${common('folkCustom')} · ${t('private')}`}</Footnote>
-        </>
-      )}
+      <Deferred>
+        <BoneCard profile={profile} result={result} />
+        <BirthFacts profile={profile} result={result} />
+        <SectorList kind="good" {...shown} />
+        <SectorList kind="bad" {...shown} />
+        <StarList {...shown} />
+        <Footnote>{`${common('folkCustom')} · ${t('private')}`}</Footnote>
+      </Deferred>
     </Screen>
   );
 }

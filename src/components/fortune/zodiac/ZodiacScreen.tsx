@@ -1,6 +1,7 @@
 import { Fragment, useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Button, Card, Chip, Footnote, Medallion, Screen, Section, Text } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { useLunarYear } from '@/hooks/useLunarYear';
 import { useMessages } from '@/hooks/useMessages';
@@ -14,7 +15,6 @@ import { zodiacMessages } from '@/locales/zodiac';
 import { SavedPeople } from '../SavedPeople';
 import { ScrollHere } from '../ScrollHere';
 import { signGlyph } from '../signGlyph';
-import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { WhyButton } from '../WhyButton';
 import { MonthCard } from './MonthCard';
 import { SignPicker, YearPicker } from './Pickers';
