@@ -24,9 +24,14 @@ export const TodayPage = memo(function TodayPage({ date, live }: Props): ReactEl
   const t = useMessages(almanacMessages);
   const record = useDayRecord(live ? undefined : date);
   const scroller = useRef<ScrollView>(null);
+  const previousDate = useRef(date);
 
   // A phone's pager reuses its pages, and each day arrives scrolled to the top.
-  useLayoutEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [date]);
+  useLayoutEffect(() => {
+    // Skipped on mount, where scrolling would force an extra layout before the first paint.
+    if (previousDate.current !== date) scroller.current?.scrollTo({ y: 0, animated: false });
+    previousDate.current = date;
+  }, [date]);
 
   return (
     <ScrollView

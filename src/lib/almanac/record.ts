@@ -2,6 +2,8 @@ import {
   dayPillar,
   lunarMonthOf,
   monthPillar,
+  pillarIndex,
+  PILLARS,
   supportedDay,
   termAfter,
   termOfDay,
@@ -51,6 +53,16 @@ export interface DayRecord extends DayActivities {
   deityBirthdays: string[];
 }
 
+/** Indexed by `pillarIndex`. */
+const FIELDS_BY_DAY_PILLAR = PILLARS.map((pillar) => ({
+  wealthDir: wealthDirection(pillar),
+  joyDir: joyDirection(pillar),
+  fortuneDir: fortuneDirection(pillar),
+  clashDir: clashDirection(pillar),
+  clashZodiac: clashedSign(pillar),
+  fetus: fetusSpiritOf(pillar),
+}));
+
 function recordOf(date: IsoDate, turned: boolean): DayRecord {
   const day = supportedDay(date);
   const month = lunarMonthOf(day);
@@ -59,7 +71,8 @@ function recordOf(date: IsoDate, turned: boolean): DayRecord {
   const monthGZ = monthPillar(turned ? termOfDay(day + 1) : term);
   const dayGZ = dayPillar(turned ? day + 1 : day);
   const { suitable, avoid, nothingElse, poorDay } = activitiesOf(monthGZ, dayGZ);
-  const fetus = fetusSpiritOf(dayGZ);
+  const { wealthDir, joyDir, fortuneDir, clashDir, clashZodiac, fetus } =
+    FIELDS_BY_DAY_PILLAR[pillarIndex(dayGZ)];
 
   return {
     solarDate: date,
@@ -72,11 +85,11 @@ function recordOf(date: IsoDate, turned: boolean): DayRecord {
     yearGZ: yearPillar(month.year),
     monthGZ,
     dayGZ,
-    wealthDir: wealthDirection(dayGZ),
-    joyDir: joyDirection(dayGZ),
-    fortuneDir: fortuneDirection(dayGZ),
-    clashDir: clashDirection(dayGZ),
-    clashZodiac: clashedSign(dayGZ),
+    wealthDir,
+    joyDir,
+    fortuneDir,
+    clashDir,
+    clashZodiac,
     fetusSpirit: fetus.printed,
     fetusTaboos: fetus.taboos,
     suitable,
