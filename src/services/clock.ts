@@ -1,7 +1,7 @@
-import { getCalendars } from 'expo-localization';
 import { DateTime } from 'luxon';
 import { AppState } from 'react-native';
 import type { WallClock } from '@/lib/calendar';
+import { getDeviceZone } from './deviceZone';
 
 export interface ClockReading {
   now: WallClock;
@@ -12,10 +12,9 @@ export interface ClockReading {
 const CHECK_EVERY_MS = 1000;
 
 export function readClock(): ClockReading {
-  // The system is asked each time, since a JavaScript engine may keep the zone it started in.
-  const named = getCalendars()[0].timeZone ?? 'system';
-  const zone = DateTime.now().setZone(named).isValid ? named : 'system';
-  const time = DateTime.now().setZone(zone) as DateTime<true>;
+  const zone = getDeviceZone();
+  // An explicit locale stops luxon from creating an Intl formatter to detect one.
+  const time = DateTime.local({ zone, locale: 'en-US' }) as DateTime<true>;
   return { now: time.toISO().slice(0, 16), zone };
 }
 
