@@ -1,5 +1,5 @@
 const path = require('node:path');
-const { MOTION, PALETTES, RADII, SIZES } = require('./src/constants/tokens');
+const { MOTION, PALETTES, RADII, SHEET_SLIDE_DISTANCE, SIZES } = require('./src/constants/tokens');
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
@@ -19,7 +19,14 @@ module.exports = {
     },
     spacing: inPixels({ ...Object.fromEntries(steps), ...SIZES, px: 1 }),
     borderRadius: inPixels({ ...RADII, none: 0, full: 999 }),
-    extend: { transitionDuration: { press: `${MOTION.press}ms` } },
+    extend: {
+      transitionDuration: { press: `${MOTION.press}ms` },
+      keyframes: { 'slide-up': { from: { transform: `translateY(${SHEET_SLIDE_DISTANCE}px)` } } },
+      animation: {
+        'slide-up': `slide-up ${MOTION.sheet}ms ease-out`,
+        pulse: `pulse ${MOTION.pulse}ms infinite`,
+      },
+    },
   },
   plugins: [({ addUtilities }) => addUtilities({ '.dip': { transform: 'scale(0.98)' } })],
 };

@@ -125,3 +125,5 @@ export const MOTION = {
   pulse: 1400,
   spring: { damping: 22, stiffness: 140, mass: 1 },
 };
+
+export const SHEET_SLIDE_DISTANCE = 160;

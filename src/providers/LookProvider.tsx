@@ -3,17 +3,14 @@ import { vars } from 'nativewind';
 import {
   createContext,
   use,
-  useEffect,
   useLayoutEffect,
   useMemo,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PALETTES, TEXT_SCALES, type Palette, type ThemeName } from '@/constants/tokens';
-import { watchReducedMotion } from '@/services/reducedMotion';
 import { applySystemLook } from '@/services/systemLook';
 import { settingsStore } from '@/stores/settings';
 import { useLanguage } from './LanguageProvider';
@@ -23,34 +20,21 @@ interface Look {
   colours: Palette;
   /** The size chosen in the app. The system applies its own on top. */
   textScale: number;
-  reducedMotion: boolean;
 }
 
 const VARIABLES = { night: vars(PALETTES.night), paper: vars(PALETTES.paper) };
-const LookContext = createContext<Look>({
-  theme: 'night',
-  colours: PALETTES.night,
-  textScale: 1,
-  reducedMotion: false,
-});
+const LookContext = createContext<Look>({ theme: 'night', colours: PALETTES.night, textScale: 1 });
 
 export function LookProvider({ children }: PropsWithChildren): ReactElement {
   const { theme: chosen, textSize } = useStore(settingsStore, ({ value }) => value);
   const systemTheme = useColorScheme() === 'dark' ? 'night' : 'paper';
   const theme = chosen === 'system' ? systemTheme : chosen;
   const language = useLanguage();
-  const [reducedMotion, setReducedMotion] = useState(false);
   const look = useMemo(
-    (): Look => ({
-      theme,
-      colours: PALETTES[theme],
-      textScale: TEXT_SCALES[textSize],
-      reducedMotion,
-    }),
-    [theme, textSize, reducedMotion],
+    (): Look => ({ theme, colours: PALETTES[theme], textScale: TEXT_SCALES[textSize] }),
+    [theme, textSize],
   );
 
-  useEffect(() => watchReducedMotion(setReducedMotion), []);
   useLayoutEffect(() => applySystemLook({ theme, language }), [theme, language]);
 
   return (

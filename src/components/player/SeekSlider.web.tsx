@@ -8,8 +8,9 @@ export function SeekSlider(props: SeekSliderProps): ReactElement {
       aria-label={props.label}
       aria-valuetext={props.valueText}
       disabled={!props.enabled}
+      min={0}
       max={props.durationSec}
-      value={props.positionSec}
+      value={Math.floor(props.positionSec)}
       onChange={({ target }) => props.onSeek(target.valueAsNumber)}
       className="mx-2 h-touch accent-accent"
     />

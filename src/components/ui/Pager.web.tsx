@@ -1,8 +1,6 @@
 import { useRef, useState, type MouseEvent, type PointerEvent, type ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { MOTION } from '@/constants/tokens';
-import { useLook } from '@/providers/LookProvider';
-import { createTiming } from './animation';
 import type { PagerProps } from './Pager';
 
 const DRAG_THRESHOLD_PX = 12;
@@ -15,15 +13,21 @@ export function Pager({
   renderPage,
   onChange,
 }: PagerProps): ReactElement {
-  const { reducedMotion } = useLook();
   const [isMoving, setIsMoving] = useState(false);
-  const [translateX] = useState(() => new Animated.Value(0));
+  const track = useRef<HTMLDivElement>(null);
   const gesture = useRef({ startX: 0, isPressed: false, isDrag: false });
 
-  function settlePage(): void {
-    createTiming(translateX, 0, reducedMotion ? 0 : MOTION.fade).start(({ finished }) => {
-      if (finished) setIsMoving(false);
-    });
+  function setTrackOffset(offset: number): void {
+    track.current?.getAnimations().forEach((animation) => animation.cancel());
+    track.current?.style.setProperty('translate', `${offset}px`);
+  }
+
+  function animateTrackFrom(offset: number): void {
+    setTrackOffset(0);
+    const duration = matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : MOTION.fade;
+    track.current
+      ?.animate({ translate: [`${offset}px`, '0px'] }, { duration, easing: 'ease-out' })
+      .addEventListener('finish', () => setIsMoving(false));
   }
 
   function handlePointerDown(event: PointerEvent): void {
@@ -40,7 +44,7 @@ export function Pager({
       event.currentTarget.setPointerCapture(event.pointerId);
       setIsMoving(true);
     }
-    if (gesture.current.isDrag) translateX.setValue(distance);
+    if (gesture.current.isDrag) setTrackOffset(distance);
   }
 
   function handlePointerUp(event: PointerEvent): void {
@@ -48,18 +52,19 @@ export function Pager({
     gesture.current.isPressed = false;
     const distance = event.clientX - startX;
     const pageStep = -Math.sign(distance);
-    const isSwipe = isPressed && isDrag && Math.abs(distance) > PAGE_CHANGE_THRESHOLD_PX;
-    if (isSwipe && hasPage(page + pageStep)) {
+    if (!isPressed || !isDrag) return;
+    if (Math.abs(distance) > PAGE_CHANGE_THRESHOLD_PX && hasPage(page + pageStep)) {
       onChange(page + pageStep);
-      translateX.setValue(distance + pageStep * event.currentTarget.clientWidth);
+      animateTrackFrom(distance + pageStep * event.currentTarget.clientWidth);
+    } else {
+      animateTrackFrom(distance);
     }
-    if (isDrag || isMoving) settlePage();
   }
 
   /** The browser cancels the pointer when it starts a vertical scroll. */
   function handlePointerCancel(): void {
     gesture.current.isPressed = false;
-    settlePage();
+    animateTrackFrom(0);
   }
 
   /** A mouse drag ends with a click event. `detail` is 0 for a click from the keyboard. */
@@ -76,7 +81,7 @@ export function Pager({
       onPointerCancel={handlePointerCancel}
       onClickCapture={suppressClickAfterDrag}
     >
-      <Animated.View style={{ flex: 1, transform: [{ translateX }] }}>
+      <div ref={track} className="relative flex-1">
         {(isMoving ? [page - 1, page, page + 1] : [page]).filter(hasPage).map((pageIndex) => (
           <View
             key={pageIndex}
@@ -87,7 +92,7 @@ export function Pager({
             {renderPage(pageIndex)}
           </View>
         ))}
-      </Animated.View>
+      </div>
     </div>
   );
 }

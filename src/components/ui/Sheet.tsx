@@ -1,19 +1,12 @@
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION, SIZES } from '@/constants/tokens';
+import { SIZES } from '@/constants/tokens';
 import { useMessages } from '@/hooks/useMessages';
 import { commonMessages } from '@/locales/common';
-import { useLook } from '@/providers/LookProvider';
 import { noteOpenSheet } from '@/stores/openSheets';
-import { createTiming } from './animation';
 import { IconButton } from './Button';
+import { SlideUpView } from './motion';
 import { Text, type TypeChoice } from './Text';
 
 interface Props extends Pick<TypeChoice, 'face'> {
@@ -25,19 +18,13 @@ interface Props extends Pick<TypeChoice, 'face'> {
   footer?: ReactNode;
 }
 
-const SLIDE_DISTANCE = 160;
-
 /** Open for as long as it is mounted. */
 export function Sheet(props: PropsWithChildren<Props>): ReactElement {
   const { title, face, onClose, scroll = true, footer, children } = props;
   const t = useMessages(commonMessages);
   const insets = useSafeAreaInsets();
-  const { reducedMotion } = useLook();
-  const [translateY] = useState(() => new Animated.Value(reducedMotion ? 0 : SLIDE_DISTANCE));
 
   useEffect(() => noteOpenSheet(), []);
-
-  useEffect(() => createTiming(translateY, 0, MOTION.sheet).start(), [translateY]);
 
   return (
     <Modal
@@ -50,11 +37,10 @@ export function Sheet(props: PropsWithChildren<Props>): ReactElement {
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 items-center justify-end" style={{ paddingTop: insets.top + 24 }}>
-          <Animated.View
+          <SlideUpView
             style={[
               { zIndex: 1, width: '100%', maxWidth: SIZES.content },
               { flexShrink: 1, flexGrow: scroll ? 0 : 1 },
-              { transform: [{ translateY }] },
             ]}
           >
             <View
@@ -87,7 +73,7 @@ export function Sheet(props: PropsWithChildren<Props>): ReactElement {
               )}
               {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
             </View>
-          </Animated.View>
+          </SlideUpView>
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -48,6 +49,18 @@ function YinYang({ tone }: { tone: ColourName }): ReactElement {
   );
 }
 
+/** Fades out the content that scrolls under the dock. */
+function DockScrim(): ReactElement {
+  const { canvas } = useLook().colours;
+  return (
+    <LinearGradient
+      colors={[`${canvas}00`, canvas]}
+      locations={[0, 0.6]}
+      style={{ position: 'absolute', bottom: 0, width: '100%', height: useDockSpace() }}
+    />
+  );
+}
+
 export function TabDock({ state, navigation }: BottomTabBarProps): ReactElement {
   const t = useMessages(commonMessages);
   const { scale, contentWidth } = useLayout();
@@ -61,33 +74,36 @@ export function TabDock({ state, navigation }: BottomTabBarProps): ReactElement 
   };
 
   return (
-    <View
-      role="tablist"
-      className="absolute h-dock flex-row self-center rounded-full border border-line bg-raised p-1"
-      style={{ width: contentWidth, bottom: useDockSpace() - SIZES.dock }}
-    >
-      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
-        const on = (TAB_OF[route] ?? route) === name;
-        const tone = on ? 'accent' : 'faint';
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={on}
-            onPress={() => navigation.navigate(name)}
-            className={`min-w-touch grow items-center justify-center rounded-full ${on ? 'bg-tint' : 'bg-transparent'}`}
-          >
-            {icon ? (
-              <Icon name={on ? icon : `${icon}-outline`} tone={tone} />
-            ) : (
-              <YinYang tone={tone} />
-            )}
-            <Text tone={tone} bold={on} allowFontScaling={false} style={label}>
-              {t(`tabs.${name}`)}
-            </Text>
-          </Tap>
-        );
-      })}
-    </View>
+    <>
+      <DockScrim />
+      <View
+        role="tablist"
+        className="absolute h-dock flex-row self-center rounded-full border border-line bg-raised p-1"
+        style={{ width: contentWidth, bottom: useDockSpace() - SIZES.dock }}
+      >
+        {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
+          const on = (TAB_OF[route] ?? route) === name;
+          const tone = on ? 'accent' : 'faint';
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              aria-selected={on}
+              onPress={() => navigation.navigate(name)}
+              className={`min-w-touch grow items-center justify-center rounded-full ${on ? 'bg-tint' : 'bg-transparent'}`}
+            >
+              {icon ? (
+                <Icon name={on ? icon : `${icon}-outline`} tone={tone} />
+              ) : (
+                <YinYang tone={tone} />
+              )}
+              <Text tone={tone} bold={on} allowFontScaling={false} style={label}>
+                {t(`tabs.${name}`)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </>
   );
 }

@@ -1,0 +1,35 @@
+import { useEffect, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { MOTION, SHEET_SLIDE_DISTANCE } from '@/constants/tokens';
+
+/** Slides up into position when it mounts. */
+export function SlideUpView({ style, ...props }: ViewProps): ReactElement {
+  const offset = useSharedValue(useReducedMotion() ? 0 : SHEET_SLIDE_DISTANCE);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: MOTION.sheet, easing: Easing.out(Easing.cubic) }));
+  }, [offset]);
+
+  return <Animated.View style={[style, animatedStyle]} {...props} />;
+}
+
+/** Fades in and out. Reanimated skips the animation when reduced motion is on. */
+export function PulsingView({ style, ...props }: ViewProps): ReactElement {
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: MOTION.pulse / 2 }), -1, true));
+  }, [opacity]);
+
+  return <Animated.View style={[style, animatedStyle]} {...props} />;
+}
