@@ -36,7 +36,7 @@ export function collection(name: CollectionName): CollectionReference {
   return getFirestore().collection(name);
 }
 
-export function hasCode(error: unknown, ...codes: unknown[]): boolean {
+function hasCode(error: unknown, ...codes: unknown[]): boolean {
   return codes.includes((error as { code?: unknown }).code);
 }
 

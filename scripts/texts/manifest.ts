@@ -1,7 +1,7 @@
 import type { Script, SutraId } from '@/lib/sutras';
 import manifest from './manifest.json';
 
-export interface Correction {
+interface Correction {
   line: number;
   from: string;
   to: string;

@@ -112,7 +112,6 @@ export const TYPE = {
 export type TypeName = keyof typeof TYPE;
 
 export const TEXT_SCALES = { standard: 1, large: 1.15, largest: 1.3 };
-export type TextSize = keyof typeof TEXT_SCALES;
 
 export const RADII = { tag: 6, cell: 12, card: 18, sheet: 24 };
 export const SIZES = { unit: 4, edge: 16, touch: 44, control: 52, row: 56, dock: 64, content: 560 };

@@ -4,7 +4,7 @@ import type { TableRows } from '@/lib/exports/tableFile';
 import { shareFile } from '@/services/shareFile';
 import { shareText } from '@/services/shareText';
 
-export type SharingOutcome = 'offered' | 'copied' | 'downloaded' | 'failed';
+type SharingOutcome = 'offered' | 'copied' | 'downloaded' | 'failed';
 
 export interface Sharing {
   /** How the last attempt ended. */

@@ -4,7 +4,7 @@ import { LANGUAGES, type Language } from '@/lib/language';
 type Singular<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
 
 /** The dotted paths of a JSON file's texts. */
-export type KeyOf<Tree> = {
+type KeyOf<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string
     ? Singular<Key>
     : `${Key}.${KeyOf<Tree[Key]>}`;

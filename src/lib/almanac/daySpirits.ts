@@ -2,8 +2,6 @@ import { DAY_SPIRITS, type DaySpirit } from '@/data/generated/daySpirits';
 import { cellIndex } from './activities';
 import type { DayRecord } from './record';
 
-export type { DaySpirit };
-
 /** 吉神 and 凶煞. They are shown, and never change what the day is good for. */
 export function spiritsOf({ monthGZ, dayGZ }: Pick<DayRecord, 'monthGZ' | 'dayGZ'>): {
   lucky: readonly DaySpirit[];

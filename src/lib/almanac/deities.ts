@@ -9,7 +9,7 @@ import {
 } from '../calendar';
 import { range } from '../numbers';
 
-export { DEITIES, type Deity };
+export { DEITIES };
 
 export interface DeityDay {
   date: IsoDate;

@@ -1,7 +1,5 @@
 import type { Direction, Trigram } from '../directions';
 import { mod } from '../numbers';
-import type { Birth, Sex } from './profile';
-import { springYearOfBirth } from './springYear';
 
 /** Four good ones, best first; then four bad ones, worst first. */
 export const SECTOR_NAMES = [
@@ -46,10 +44,6 @@ export function trigramNumber(springYear: number, sex: Sex): number {
 
 export function trigramOfYear(springYear: number, sex: Sex): Trigram {
   return TRIGRAM_BY_NUMBER[trigramNumber(springYear, sex) - 1] ?? CENTRE[sex];
-}
-
-export function lifeTrigram(birth: Birth): Trigram {
-  return trigramOfYear(springYearOfBirth(birth), birth.sex);
 }
 
 export function groupOf(trigram: Trigram): TrigramGroup {

@@ -29,7 +29,7 @@ export interface Standing {
   theme: Theme;
 }
 
-export interface MonthSpan {
+interface MonthSpan {
   isLeap: boolean;
   from: IsoDate;
   to: IsoDate;

@@ -5,7 +5,7 @@ import { customDateKey, customDateSchema, type Observances } from './settings';
 
 /** iOS keeps 64 pending notifications an app, and Android 500 alarms. */
 export const PENDING_LIMITS = { ios: 62, android: 300 } as const;
-export const MONTHLY_AHEAD = 12;
+const MONTHLY_AHEAD = 12;
 const FAST_DAYS_AHEAD = 365;
 
 export interface PlanRequest extends Observances {

@@ -34,7 +34,7 @@ export const fastSettingsSchema = z.object({
 
 export type CustomDate = z.infer<typeof customDateSchema>;
 export type YearlyDate = Pick<CustomDate, 'lunarMonth' | 'lunarDay'>;
-export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 export type FastSettings = z.infer<typeof fastSettingsSchema>;
 
 export interface Observances {
