@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 const { ios: REASONS } = require('./src/locales/en/native.json');
 
 const APP_ID = 'app.sinan.almanac';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const FIREBASE_CONFIG_JSON = process.env.SINAN_FIREBASE_CONFIG;
 const SENTRY_DSN = process.env.SINAN_SENTRY_DSN;
 
@@ -21,9 +23,17 @@ module.exports = {
     'zh-Hant': './src/locales/zh-Hant/native.json',
     'zh-Hans': './src/locales/zh-Hans/native.json',
   },
-  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    // The only encryption is HTTPS, which is exempt from export declarations.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    privacyManifests: require('./plugins/privacyManifest'),
+  },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // Birth data stays out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
