@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { pickBackupFile } from '@/services/pickBackupFile';
+import { resumeShareCacheCleanup } from '@/services/shareFileCache';
 import { EXPECTED_BACKUP_DATA } from '../formats/expectedValues';
 import { readSample } from '../formats/readSample';
 import { readStoredValues, resetStores } from '../support/backupStores';
@@ -94,13 +95,14 @@ describe('saving', () => {
     ['deletes an expired backup', 'sinan-backup.json', 11, false],
     ['keeps a backup that may still be uploading', 'sinan-backup.json', 1, true],
     ["keeps another module's file", 'other.json', 11, true],
-  ])('%s in the cache when the screen opens', async (_, fileName, ageMinutes, expectedToExist) => {
+  ])('%s in the cache at start-up', (_, fileName, ageMinutes, expectedToExist) => {
+    jest.useFakeTimers({ now: Date.parse(NOW) });
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
     const lastModified = jest
       .spyOn(File.prototype, 'lastModified', 'get')
       .mockReturnValue(Date.parse(NOW) - ageMinutes * MINUTE_MS);
-    await openBackupScreen();
+    resumeShareCacheCleanup();
     lastModified.mockRestore();
     expect(file.exists).toBe(expectedToExist);
   });

@@ -3,16 +3,17 @@ import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 import { MOTION, SHEET_SLIDE_DISTANCE } from '@/constants/tokens';
 
+// Reanimated skips these animations when the system's reduced motion setting is on.
+
 /** Slides up into position when it mounts. */
 export function SlideUpView({ style, ...props }: ViewProps): ReactElement {
-  const offset = useSharedValue(useReducedMotion() ? 0 : SHEET_SLIDE_DISTANCE);
+  const offset = useSharedValue(SHEET_SLIDE_DISTANCE);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
@@ -22,7 +23,6 @@ export function SlideUpView({ style, ...props }: ViewProps): ReactElement {
   return <Animated.View style={[style, animatedStyle]} {...props} />;
 }
 
-/** Fades in and out. Reanimated skips the animation when reduced motion is on. */
 export function PulsingView({ style, ...props }: ViewProps): ReactElement {
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
