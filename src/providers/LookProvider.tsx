@@ -35,7 +35,10 @@ export function LookProvider({ children }: PropsWithChildren): ReactElement {
     [theme, textSize],
   );
 
-  useLayoutEffect(() => applySystemLook({ theme, language }), [theme, language]);
+  useLayoutEffect(
+    () => applySystemLook({ theme, followsSystemTheme: chosen === 'system', language }),
+    [theme, chosen, language],
+  );
 
   return (
     <LookContext value={look}>

@@ -130,7 +130,7 @@ it('seeks by a screen reader’s swipe', async () => {
   await openPlayer();
   await press('Play');
   const swipe = { nativeEvent: { actionName: 'increment' } };
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', swipe);
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', swipe);
   expect(nativePlayer.currentTime).toBe(10);
 });
 

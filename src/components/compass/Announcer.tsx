@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/ui';
 import type { Needle } from '@/hooks/compass/needle';
@@ -28,11 +28,6 @@ export function Announcer({ needle, ...stance }: Props): ReactElement {
     const advised = upright || (heading && kind !== 'none');
     setSaid({ occasion, words: [heading, advised && headline, facing].filter(Boolean).join(' ') });
   }
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (said.words && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(said.words);
-  }, [said.words]);
 
   return (
     <View className="absolute inset-x-0 h-px overflow-hidden">

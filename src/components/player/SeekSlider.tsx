@@ -43,7 +43,8 @@ export function SeekSlider(props: SeekSliderProps): ReactElement {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS does not map role="slider" to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={props.label}
         aria-disabled={!enabled}
         aria-valuemin={0}

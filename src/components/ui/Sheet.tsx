@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,11 +24,14 @@ export function Sheet(props: PropsWithChildren<Props>): ReactElement {
   const { title, face, onClose, scroll = true, footer, children } = props;
   const t = useMessages(commonMessages);
   const insets = useSafeAreaInsets();
+  // A notification or link can push another screen while the sheet is open.
+  const isScreenFocused = useIsFocused();
 
   useEffect(() => noteOpenSheet(), []);
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -5,6 +5,7 @@ import { TYPE, type ColourName, type TypeName } from '@/constants/tokens';
 import type { Language } from '@/lib/language';
 import { useLanguage } from '@/providers/LanguageProvider';
 import { useLook } from '@/providers/LookProvider';
+import { LiveText } from './LiveText';
 
 /**
  * `han` is the Chinese serif even in English. `system` is for what people typed, which may hold
@@ -26,9 +27,10 @@ export function hanFont(language: Language, bold = true): FontName {
 }
 
 function fontOf(face: Face, bold: boolean, language: Language): TextStyle {
+  // Android renders a named font family at regular weight for any `fontWeight` under 700.
+  if (face === 'system') return { fontFamily: 'System', fontWeight: bold ? '700' : '400' };
   // The weight reaches the system's Chinese sans, which fills in for DM Sans.
   const fontWeight = bold ? '600' : '400';
-  if (face === 'system') return { fontFamily: 'System', fontWeight };
   if (face === 'sans') return { fontFamily: bold ? 'DMSansBold' : 'DMSans', fontWeight };
   if (face === 'han' || (face === 'serif' && language !== 'en')) {
     return { fontFamily: hanFont(language, bold) };
@@ -50,5 +52,6 @@ export function useTypeStyle({ variant = 'body', tone = 'text', ...font }: TypeC
 export type TextProps = NativeProps & TypeChoice;
 
 export function Text({ variant, tone, face, bold, style, ...rest }: TextProps): ReactElement {
-  return <NativeText style={[useTypeStyle({ variant, tone, face, bold }), style]} {...rest} />;
+  const Component = rest['aria-live'] ? LiveText : NativeText;
+  return <Component style={[useTypeStyle({ variant, tone, face, bold }), style]} {...rest} />;
 }

@@ -1,5 +1,6 @@
 import type { Direction, Trigram } from '../directions';
 import { mod } from '../numbers';
+import type { Sex } from './profile';
 
 /** Four good ones, best first; then four bad ones, worst first. */
 export const SECTOR_NAMES = [

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 import { hanFont } from '@/components/ui';
 import { PALETTES } from '@/constants/tokens';
@@ -44,7 +44,8 @@ export function Drawing(props: PropsWithChildren<Scaled & { radius: number }>): 
 
 const SANS = {
   sans: { fontFamily: 'DMSans' },
-  bold: { fontFamily: 'DMSansBold', fontWeight: '600' },
+  // On Android, a bold `fontWeight` replaces a bundled font with the system font.
+  bold: { fontFamily: 'DMSansBold', fontWeight: Platform.OS === 'android' ? '400' : '600' },
 } as const;
 
 /** The middle of a character lies this many ems above its baseline. */
