@@ -53,7 +53,7 @@ export function ActivitySummary({ record, side, lines }: Props): ReactElement {
           </Text>{' '}
           {words.join(', ')}
           {count}
-          {ending && words.length > 0 && '; '}
+          {ending && (words.length > 0 ? '; ' : '· ')}
           {ending}
         </Text>
       ) : (

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { BadLink } from '@/components/shell/BadLink';
-import { Button, Screen, Segmented, Text } from '@/components/ui';
+import { Button, Screen, ScrollingSegmented, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useDayRecord, useToday } from '@/hooks/useNow';
 import { useSaved } from '@/hooks/useSaved';
@@ -41,7 +41,7 @@ function Compass({ selection }: { selection: Selection }): ReactElement {
       actions={<SubjectChip {...opener} day={day} />}
       scrollRef={page}
     >
-      <Segmented
+      <ScrollingSegmented
         label={t('modes')}
         options={MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
         value={mode}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { openDay } from '@/components/calendar/dayLink';
-import { Segmented } from '@/components/ui';
+import { ScrollingSegmented } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useToday } from '@/hooks/useNow';
 import { nearestSupported } from '@/lib/calendar';
@@ -16,7 +16,7 @@ export function ViewSwitch({ view }: { view: DatesView }): ReactElement {
   const t = useMessages(datesMessages);
   const today = useToday();
   return (
-    <Segmented
+    <ScrollingSegmented
       label={t('views.label')}
       options={SEGMENTS.map((value) => ({ value, label: t(`views.${value}`) }))}
       value={view}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -16,7 +16,40 @@ export interface Choice<Value> {
   onChange: (value: Value) => void;
 }
 
+function Segments<Value extends string>(choice: Choice<Value>): ReactNode {
+  return choice.options.map(({ value, label }) => {
+    const isSelected = value === choice.value;
+    return (
+      <Tap
+        key={value}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => choice.onChange(value)}
+        className={`min-h-touch min-w-touch max-w-full grow items-center justify-center rounded-full px-3 ${isSelected ? 'bg-accent' : 'bg-transparent'}`}
+      >
+        <Text variant="secondary" bold={isSelected} tone={isSelected ? 'onAccent' : 'soft'}>
+          {label}
+        </Text>
+      </Tap>
+    );
+  });
+}
+
+/** Wraps onto more rows when the labels do not fit, so that no option is hidden. */
 export function Segmented<Value extends string>(choice: Choice<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={choice.label}
+      className="max-w-full flex-row flex-wrap rounded-sheet bg-well p-0.5"
+    >
+      <Segments {...choice} />
+    </View>
+  );
+}
+
+/** Stays on one row and scrolls. For the navigation at the top of a screen. */
+export function ScrollingSegmented<Value extends string>(choice: Choice<Value>): ReactElement {
   const track = useRef<ScrollView>(null);
   const [overflow, setOverflow] = useState({ content: 0, frame: 0 });
   const position = choice.options.findIndex((option) => option.value === choice.value);
@@ -43,22 +76,7 @@ export function Segmented<Value extends string>(choice: Choice<Value>): ReactEle
           setOverflow((sizes) => ({ ...sizes, frame: layout.width }))
         }
       >
-        {choice.options.map(({ value, label }, index) => {
-          const on = index === position;
-          return (
-            <Tap
-              key={value}
-              role="radio"
-              aria-checked={on}
-              onPress={() => choice.onChange(value)}
-              className={`min-h-touch min-w-touch grow items-center justify-center rounded-full px-3 ${on ? 'bg-accent' : 'bg-transparent'}`}
-            >
-              <Text variant="secondary" bold={on} tone={on ? 'onAccent' : 'soft'}>
-                {label}
-              </Text>
-            </Tap>
-          );
-        })}
+        <Segments {...choice} />
       </ScrollView>
     </View>
   );

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignSheet } from '@/components/profiles/SignSheet';
-import { Chip, Icon, IconButton, Tap, Text } from '@/components/ui';
+import { Chip, Icon, Tap, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
+import { useNewMemberForm } from '@/hooks/useNewMemberForm';
 import { useSaved } from '@/hooks/useSaved';
 import { useWording } from '@/hooks/useWording';
 import { isMarked, newSignMember, personOfProfile, type FinderQuery } from '@/lib/finder';
@@ -22,6 +22,7 @@ export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
   const { profiles } = useSaved(profilesStore).value;
   const [sheet, setSheet] = useState<'sign' | 'roles'>();
   const [unfolded, setUnfolded] = useState(false);
+  const openNewMemberForm = useNewMemberForm();
   const { people } = query;
   const shown = unfolded ? profiles : profiles.slice(0, CHIPS_AT_FIRST);
   const hidden = profiles.length - shown.length;
@@ -64,30 +65,18 @@ export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
         {hidden > 0 && (
           <Chip opens label={t('people.more', { hidden })} onPress={() => setUnfolded(true)} />
         )}
-        {profiles.length > 0 ? (
-          <View className="self-center rounded-full bg-well">
-            <IconButton
-              icon="add"
-              label={t('people.addSignSpoken')}
-              onPress={() => setSheet('sign')}
-            />
-          </View>
-        ) : (
-          <>
-            <Chip
-              icon="add"
-              label={t('people.addSign')}
-              spokenAs={t('people.addSignSpoken')}
-              onPress={() => setSheet('sign')}
-            />
-            <Chip
-              icon="add"
-              label={t('people.addProfile')}
-              spokenAs={t('people.addProfileSpoken')}
-              onPress={() => router.navigate('/profile/new?then=back')}
-            />
-          </>
-        )}
+        <Chip
+          icon="add"
+          label={t('people.addSign')}
+          spokenAs={t('people.addSignSpoken')}
+          onPress={() => setSheet('sign')}
+        />
+        <Chip
+          icon="add"
+          label={t('people.addProfile')}
+          spokenAs={t('people.addProfileSpoken')}
+          onPress={openNewMemberForm}
+        />
       </View>
       {sheet === 'sign' && (
         <SignSheet onChange={(sign) => addMember(newSignMember(sign, people))} onClose={close} />

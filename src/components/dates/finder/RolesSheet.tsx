@@ -34,6 +34,11 @@ export function RolesSheet({
       <Text variant="secondary" tone="soft" className="px-1">
         {t('people.rolesBody')}
       </Text>
+      {hasBride && (
+        <Text variant="secondary" tone="soft" className="px-1">
+          {t('people.brideBody')}
+        </Text>
+      )}
       {query.people.map((person) => (
         <View key={person.id} className="gap-1">
           <Text bold face="system" className="px-1">
@@ -47,11 +52,6 @@ export function RolesSheet({
           />
         </View>
       ))}
-      {hasBride && (
-        <Text variant="secondary" tone="soft" className="px-1">
-          {t('people.brideBody')}
-        </Text>
-      )}
     </Sheet>
   );
 }
