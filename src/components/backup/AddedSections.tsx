@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { ListRow, RowGroup, Section, Text } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
 import { customDateKey } from '@/lib/reminders';
@@ -8,16 +9,20 @@ import { remindersMessages } from '@/locales/reminders';
 import { sutrasMessages } from '@/locales/sutras';
 import type { RestorePlan } from '@/stores/backup';
 
+const FIRST_PAINT_ROW_COUNT = 12;
+
 /** Renders nothing if it has no rows. */
 function RowSection({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement | null {
-  if (Children.toArray(children).length === 0) return null;
+  const isPainted = useAfterFirstPaint();
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <Section title={title}>
       <RowGroup role="group" aria-label={title}>
-        {children}
+        {isPainted ? rows : rows.slice(0, FIRST_PAINT_ROW_COUNT)}
       </RowGroup>
     </Section>
   );

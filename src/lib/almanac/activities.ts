@@ -1,7 +1,7 @@
 import { ACTIVITIES_BY_CATEGORY, COMMON_ACTIVITIES } from '@/data/activities';
 import type { Activity, ActivityCategory, Marker } from '@/data/activities';
 import { DAY_ACTIVITIES } from '@/data/generated/dayActivities';
-import { branchIndex, branchOf, pillarIndex, type Pillar } from '../calendar';
+import { branchIndex, branchOf, pillarIndex, PILLARS, type Pillar } from '../calendar';
 import { InputError } from '../errors';
 
 export { ACTIVITIES_BY_CATEGORY, COMMON_ACTIVITIES };
@@ -55,4 +55,10 @@ export function categoryOf(activity: Activity): ActivityCategory {
 export function commonFirst(activities: readonly Activity[]): Activity[] {
   const common = COMMON_ACTIVITIES.filter((activity) => activities.includes(activity));
   return [...new Set([...common, ...activities])];
+}
+
+/** The sixty rows of one month, indexed by the day's `pillarIndex`. */
+export function getMonthActivities(month: Pillar): readonly DayActivities[] {
+  const firstIndex = cellIndex(month, PILLARS[0]);
+  return CELLS.slice(firstIndex, firstIndex + PILLARS.length);
 }

@@ -2,6 +2,7 @@ import {
   dateOfDay,
   dayPillar,
   monthPillar,
+  pillarIndex,
   supportedDay,
   termAfter,
   termOfDay,
@@ -9,7 +10,7 @@ import {
   type IsoDate,
 } from '../calendar';
 import { InputError } from '../errors';
-import { ACTIVITIES, activitiesOf, type Activity } from './activities';
+import { ACTIVITIES, getMonthActivities, type Activity } from './activities';
 
 export const LONGEST_RANGE = 366;
 
@@ -39,12 +40,14 @@ export function findDates(search: ActivitySearch): IsoDate[] {
   if (!ACTIVITIES.includes(activity)) throw new InputError('unknown-value');
 
   const dates: IsoDate[] = [];
+  const firstPillarIndex = pillarIndex(dayPillar(first));
   // The month pillar holds for a whole solar term.
   for (let term = termOfDay(first); term.day <= last; term = termAfter(term)) {
-    const month = monthPillar(term);
+    const rows = getMonthActivities(monthPillar(term));
     const end = Math.min(last, termAfter(term).day - 1);
     for (let day = Math.max(first, term.day); day <= end; day += 1) {
-      if (activitiesOf(month, dayPillar(day))[side].includes(activity)) dates.push(dateOfDay(day));
+      const row = rows[(firstPillarIndex + day - first) % rows.length];
+      if (row[side].includes(activity)) dates.push(dateOfDay(day));
     }
   }
   return dates;

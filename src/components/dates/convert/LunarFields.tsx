@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider, Select, SwitchRow, Text, type Option } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
@@ -27,9 +28,9 @@ interface Props {
 /** January 1900 still lies in the lunar year before. */
 const YEARS = range(FIRST_YEAR - 1, LAST_YEAR - FIRST_YEAR + 2);
 
-function yearOptions(w: Wording): Option<number>[] {
+function createYearOptions(years: number[], w: Wording): Option<number>[] {
   const t = convertMessages(w.language);
-  return YEARS.map((year) => {
+  return years.map((year) => {
     const minguo = year - MINGUO_OFFSET;
     const words = { year, minguo, pillar: w.pillar(yearPillar(year)) };
     return { value: year, label: t(minguo > 0 ? 'minguoOption' : 'yearOption', words) };
@@ -69,7 +70,10 @@ export function LunarFields(props: Props): ReactElement {
   const common = useMessages(commonMessages);
   const w = useWording();
   const { stacked } = useLayout();
-  const years = useMemo(() => yearOptions(w), [w]);
+  // Translating 202 labels would delay the first paint, which shows only the selected year.
+  const isPainted = useAfterFirstPaint();
+  const allYears = useMemo(() => isPainted && createYearOptions(YEARS, w), [isPainted, w]);
+  const years = allYears || createYearOptions([lunar.year], w);
   const half = stacked ? '' : 'flex-1';
 
   return (

@@ -63,7 +63,7 @@ export function FinderScreen(): ReactElement {
         <FlatList
           data={candidates}
           keyExtractor={({ date }) => date}
-          initialNumToRender={2}
+          initialNumToRender={1}
           maxToRenderPerBatch={4}
           windowSize={7}
           keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { birthLine } from '@/components/profiles/birthWording';
 import { Card, Chip, Deferred, Divider, Footnote, Screen, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
+import { usePreload } from '@/hooks/usePreload';
 import { useWording } from '@/hooks/useWording';
 import { readProfile } from '@/lib/fortune';
 import { birthYearPillar, signOfBirth, type BirthProfile } from '@/lib/fortune/profile';
@@ -12,6 +13,7 @@ import { fortuneNamesMessages } from '@/locales/fortuneNames';
 import { readingMessages } from '@/locales/reading';
 import { BoneCard } from '../bones/BoneCard';
 import { SavedPeople } from '../SavedPeople';
+import { EditProfileScreen } from '../screens';
 import { WhyButton } from '../WhyButton';
 import { BirthFacts } from './BirthFacts';
 import { SectorList, StarList } from './DirectionLists';
@@ -20,6 +22,8 @@ import { explainTrigram } from './explanations';
 import { Rose } from './Rose';
 import type { Shown } from './shown';
 import { SpringNote } from './SpringNote';
+
+const PRELOADERS = [EditProfileScreen.preload];
 
 function Headline(shown: Shown): ReactElement {
   const { profile, reading } = shown;
@@ -59,6 +63,7 @@ function Reading({ profile }: { profile: BirthProfile }): ReactElement {
   const [chosenYear, setChosenYear] = useState(0);
   const reading = result.alternative?.springYear === chosenYear ? result.alternative : result;
   const shown = { profile, reading };
+  usePreload(PRELOADERS);
   return (
     <Screen
       dial
