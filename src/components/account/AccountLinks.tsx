@@ -12,13 +12,13 @@ const CHIP_LENGTH = 10;
 export function AccountChip(): ReactElement {
   const t = useMessages(boardLinksMessages);
   const member = useMember();
-  const name = member && (member.nickname ?? t('unfinished'));
+  const name = member && shortened(member.nickname ?? t('unfinished'), CHIP_LENGTH);
   return (
     <Chip
       icon="person-circle-outline"
       className="shrink"
       face={name ? 'system' : undefined}
-      label={name ? shortened(name, CHIP_LENGTH) : t('signIn')}
+      label={name ?? t('signIn')}
       spokenAs={name ? t('accountOf', { name }) : undefined}
       onPress={() => router.navigate(member ? '/account' : '/sign-in')}
     />

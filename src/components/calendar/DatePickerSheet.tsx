@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, Field, Sheet } from '@/components/ui';
+import { Button, Chip, Deferred, Field, Sheet } from '@/components/ui';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useToday } from '@/hooks/useNow';
@@ -107,7 +107,9 @@ export function DatePickerSheet(
         {panel === 'days' && (
           // Seven 44-point cells need 308 points, more than a 320-point screen has inside the padding.
           <View className="w-full min-w-[308px] self-center">
-            <MonthGrid selected={date} onSelect={finish} />
+            <Deferred>
+              <MonthGrid selected={date} onSelect={finish} />
+            </Deferred>
           </View>
         )}
         {panel === 'years' && (

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Tap, Text, type Choice } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useLayout } from '@/hooks/useLayout';
 
 const ROWS_IN_VIEW = 6.5;
@@ -13,6 +14,8 @@ export function NumberGrid({
   const scroller = useRef<ScrollView>(null);
   const rowHeight = Math.round(24 + 24 * useLayout().scale);
   const row = Math.floor(choice.options.findIndex(({ value }) => value === choice.value) / columns);
+  const isPainted = useAfterFirstPaint();
+  const cellSize = { width: `${100 / columns - 0.01}%`, height: rowHeight } as const;
   return (
     <ScrollView
       ref={scroller}
@@ -25,7 +28,9 @@ export function NumberGrid({
         scroller.current?.scrollTo({ y: Math.max(0, row - 3) * rowHeight, animated: false })
       }
     >
-      {choice.options.map(({ value, label }) => {
+      {choice.options.map(({ value, label }, index) => {
+        const isNearSelection = Math.abs(index / columns - row) <= ROWS_IN_VIEW + 1;
+        if (!isPainted && !isNearSelection) return <View key={value} style={cellSize} />;
         const on = value === choice.value;
         return (
           <Tap
@@ -34,7 +39,7 @@ export function NumberGrid({
             aria-checked={on}
             onPress={() => choice.onChange(value)}
             className={`items-center justify-center rounded-cell ${on ? 'bg-accent' : 'bg-transparent'}`}
-            style={{ width: `${100 / columns - 0.01}%`, height: rowHeight }}
+            style={cellSize}
           >
             <Text bold={on} tone={on ? 'onAccent' : 'text'}>
               {label}

@@ -61,7 +61,9 @@ export function reasonWords(reason: Reason, w: Wording): string {
   const { points } = reason;
   const cause = causeWords(reason, w);
   if (points === 0) return cause;
-  return `${cause}\u00a0${points > 0 ? `+${points}` : withMinusSign(points)}`;
+  const signedPoints = points > 0 ? `+${points}` : withMinusSign(points);
+  // A caution can end in a day number, and "23 −2" would read as a subtraction.
+  return `${cause}\u00a0${reason.kind === 'caution' ? `(${signedPoints})` : signedPoints}`;
 }
 
 /** Clashes and cautions get a line each, flags first; the other reasons are brief. */
