@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
-import { Deferred, sectorPath, ticksPath, useSvgId } from '@/components/ui';
+import { sectorPath, ticksPath, useSvgId } from '@/components/ui';
 import { DIAL, GRADIENTS } from '@/constants/tokens';
 import { SECTOR_SPAN } from '@/lib/compass';
 import { bearingOf, type Direction, type Trigram } from '@/lib/directions';
@@ -79,15 +79,9 @@ export const Face = memo(function Face({ scale, marked, avoid, trigram }: Props)
         <Circle r={RADIUS.mountains} />
         <Circle r={RADIUS.trigrams} />
       </G>
-      <Deferred>
-        <DegreeRing marked={marked} />
-        <MountainRing marked={marked} />
-        {trigram ? (
-          <SectorRing marked={marked} trigram={trigram} />
-        ) : (
-          <TrigramRing marked={marked} />
-        )}
-      </Deferred>
+      <DegreeRing marked={marked} />
+      <MountainRing marked={marked} />
+      {trigram ? <SectorRing marked={marked} trigram={trigram} /> : <TrigramRing marked={marked} />}
     </Drawing>
   );
 });
