@@ -16,6 +16,9 @@ const screens = lazy(async (): Promise<Screens> => {
   return loaded;
 });
 
+/** Loads the screens and the cached page. Firebase is a separate chunk, which this does not load. */
+export const preloadBoardScreens = screens.getState().load;
+
 function NotSetUp(): ReactElement {
   const t = useMessages(boardLinksMessages);
   const common = useMessages(commonMessages);
