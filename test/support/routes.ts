@@ -59,7 +59,7 @@ export const ROUTES: Route[] = [
   },
   {
     path: '/convert',
-    entry: { fromPath: '/dates', role: 'radio', name: '農曆換算', expectedText: '往後十年' },
+    entry: { fromPath: '/dates', role: 'radio', name: '農曆換算', expectedText: '查看這天的黃曆' },
     mainAction: { role: 'radio', name: '國曆轉農曆', expectedText: '國曆日期' },
   },
   {
