@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE } from '../../scripts/browser/chromium';
 
-const NEEDS_DEV_ENTRY = /(board|devEntry)[^/]*\.spec\.ts$/;
+const NEEDS_DEV_ENTRY = /\b(board|devEntry)\w*\.spec\.ts$/;
 /** When set, the tests run against this server instead of the two exports. */
 const BASE_URL_OVERRIDE = process.env.SINAN_URL;
 
