@@ -11,8 +11,6 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   workers: 2,
-  // Under load a click can miss a sheet that is sliding in. A retried test is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
