@@ -8,10 +8,26 @@ const inPixels = (object) => mapValues(object, (value) => `${value}px`);
 // In pixels, since a rem is 14 on a phone and 16 in a browser.
 const steps = Array.from({ length: 193 }, (_, half) => [half / 2, (half / 2) * SIZES.unit]);
 
+// Each of these sets CSS variables on every element, used or not, which slows style recalculation.
+const DISABLED_CORE_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 module.exports = {
   content: ['src', 'dev/standIns'].map((folder) => path.join(__dirname, folder, '**/*.tsx')),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(DISABLED_CORE_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

@@ -10,6 +10,10 @@ body {
   outline-offset: -2px;
 }
 
+option {
+  background: var(--raised);
+}
+
 /* Stops a scroll view inside the pager from capturing horizontal drags. */
 .swipe-area * {
   touch-action: pan-y pinch-zoom;

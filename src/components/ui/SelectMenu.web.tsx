@@ -25,7 +25,7 @@ export function SelectMenu<Value extends string | number>(choice: Choice<Value>)
       }}
     >
       {choice.options.map(({ value, label }) => (
-        <option key={value} value={value} style={{ background: colours.raised }}>
+        <option key={value} value={value}>
           {label}
         </option>
       ))}
