@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -51,15 +51,18 @@ export function Segmented<Value extends string>(choice: Choice<Value>): ReactEle
 /** Stays on one row and scrolls. For the navigation at the top of a screen. */
 export function ScrollingSegmented<Value extends string>(choice: Choice<Value>): ReactElement {
   const track = useRef<ScrollView>(null);
-  const [overflow, setOverflow] = useState({ content: 0, frame: 0 });
-  const position = choice.options.findIndex((option) => option.value === choice.value);
-  const progress = position / (choice.options.length - 1);
+  const widths = useRef({ content: 0, frame: 0 });
+  const selectedIndex = choice.options.findIndex((option) => option.value === choice.value);
+  const progress = selectedIndex / (choice.options.length - 1);
 
-  // When the labels do not fit, the chosen one is kept in view.
-  useEffect(() => {
-    const hidden = overflow.content - overflow.frame;
-    if (hidden > 0) track.current?.scrollTo({ x: hidden * progress });
-  }, [overflow, progress]);
+  const scrollToSelection = useCallback(() => {
+    const overflowWidth = widths.current.content - widths.current.frame;
+    if (widths.current.frame > 0 && overflowWidth > 0) {
+      track.current?.scrollTo({ x: overflowWidth * progress });
+    }
+  }, [progress]);
+
+  useEffect(() => scrollToSelection(), [scrollToSelection]);
 
   return (
     <View className="overflow-hidden rounded-full bg-well">
@@ -71,10 +74,14 @@ export function ScrollingSegmented<Value extends string>(choice: Choice<Value>):
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow p-0.5"
-        onContentSizeChange={(content) => setOverflow((sizes) => ({ ...sizes, content }))}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setOverflow((sizes) => ({ ...sizes, frame: layout.width }))
-        }
+        onContentSizeChange={(width) => {
+          widths.current.content = width;
+          scrollToSelection();
+        }}
+        onLayout={({ nativeEvent }) => {
+          widths.current.frame = nativeEvent.layout.width;
+          scrollToSelection();
+        }}
       >
         <Segments {...choice} />
       </ScrollView>
