@@ -1,5 +1,1 @@
-import { lazyScreen } from '@/components/ui';
-
-export default lazyScreen(() =>
-  import('@/components/about/AboutScreen').then((module) => module.AboutScreen),
-);
+export { AboutScreen as default } from '@/components/lazyScreens';

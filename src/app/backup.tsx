@@ -1,5 +1,1 @@
-import { lazyScreen } from '@/components/ui';
-
-export default lazyScreen(() =>
-  import('@/components/backup/BackupScreen').then((m) => m.BackupScreen),
-);
+export { BackupScreen as default } from '@/components/lazyScreens';

@@ -1,5 +1,1 @@
-import { lazyScreen } from '@/components/ui';
-
-export default lazyScreen(() =>
-  import('@/components/about/LicensesScreen').then((module) => module.LicensesScreen),
-);
+export { LicensesScreen as default } from '@/components/lazyScreens';

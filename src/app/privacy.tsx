@@ -1,5 +1,1 @@
-import { lazyScreen } from '@/components/ui';
-
-export default lazyScreen(() =>
-  import('@/components/about/PrivacyScreen').then((module) => module.PrivacyScreen),
-);
+export { PrivacyScreen as default } from '@/components/lazyScreens';

@@ -20,3 +20,15 @@ export const ReaderScreen = lazyScreen(() =>
 export const PlayerScreen = lazyScreen(() =>
   import('./player/loaded').then((module) => module.PlayerScreen),
 );
+export const AboutScreen = lazyScreen(() =>
+  import('./about/AboutScreen').then((module) => module.AboutScreen),
+);
+export const LicensesScreen = lazyScreen(() =>
+  import('./about/LicensesScreen').then((module) => module.LicensesScreen),
+);
+export const PrivacyScreen = lazyScreen(() =>
+  import('./about/PrivacyScreen').then((module) => module.PrivacyScreen),
+);
+export const BackupScreen = lazyScreen(() =>
+  import('./backup/BackupScreen').then((module) => module.BackupScreen),
+);

@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+/** Resolves to false if loading failed. It never rejects. */
+export type Loader = () => Promise<boolean>;
+
 interface LazyState<Value> {
   /** Absent while loading, and after a failure. */
   value?: Value;
   failed: boolean;
-  load: () => void;
+  load: Loader;
 }
 
 export type Lazy<Value> = StoreApi<LazyState<Value>>;
@@ -15,25 +18,29 @@ export type Lazy<Value> = StoreApi<LazyState<Value>>;
  * the moment it arrives, and a failed download can be tried again.
  */
 export function lazy<Value>(fetchValue: () => Promise<Value>): Lazy<Value> {
-  let started = false;
+  let request: Promise<boolean> | undefined;
   return createStore((set) => ({
     failed: false,
     load: () => {
-      if (started) return;
-      started = true;
+      if (request) return request;
       set({ failed: false });
-      fetchValue().then(
-        (value) => set({ value }),
+      request = fetchValue().then(
+        (value) => {
+          set({ value });
+          return true;
+        },
         () => {
-          started = false;
+          request = undefined;
           set({ failed: true });
+          return false;
         },
       );
+      return request;
     },
   }));
 }
 
 export function useLazy<Value>(source: Lazy<Value>): LazyState<Value> {
-  useEffect(() => source.getState().load(), [source]);
+  useEffect(() => void source.getState().load(), [source]);
   return useStore(source);
 }

@@ -1,17 +1,34 @@
+import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
+import type { Loader } from './useLazy';
 
-const FIRST_DELAY_MS = 500;
-const INTERVAL_MS = 100;
+const INTERVAL_MS = 50;
 
 /**
- * Loads the lazy modules that a screen links to, after it has rendered. The loaders run one at a
- * time, so a tap waits for one module at most. `loaders` must be a module-level constant.
+ * Loads the lazy modules that a screen links to, whenever it gains focus. The loaders run in order,
+ * so a tap waits for one at most, and stop at the first failure. `loaders` must be a stable array.
  */
-export function usePreload(loaders: readonly (() => void)[] | undefined): void {
+export function usePreload(loaders: readonly Loader[] | undefined): void {
+  const navigation = useNavigation();
+
   useEffect(() => {
-    const timers = loaders?.map((load, index) =>
-      setTimeout(load, FIRST_DELAY_MS + index * INTERVAL_MS),
-    );
-    return () => timers?.forEach(clearTimeout);
-  }, [loaders]);
+    let isMounted = true;
+
+    async function runLoaders(): Promise<void> {
+      for (const load of loaders ?? []) {
+        await new Promise((resolve) => setTimeout(resolve, INTERVAL_MS));
+        if (!isMounted || !navigation.isFocused()) return;
+        const isLoaded = await load();
+        if (!isLoaded) return;
+      }
+    }
+
+    void runLoaders();
+    // `useFocusEffect` would render the calling screen a second time on mount.
+    const unsubscribe = navigation.addListener('focus', runLoaders);
+    return () => {
+      isMounted = false;
+      unsubscribe();
+    };
+  }, [loaders, navigation]);
 }

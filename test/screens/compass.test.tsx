@@ -67,6 +67,15 @@ beforeEach(() => {
   resetPhone();
 });
 
+it('starts no sensor and requests no permission while prerendered behind Today', async () => {
+  await open('orientation', '/');
+  await wait(5000);
+
+  expect(screen.UNSAFE_queryAllByType(Face.type)).toHaveLength(1);
+  expect(runningSensors()).toEqual([]);
+  expect(location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
 // On 2027-01-08, a 丁 day, wealth is south-west and joy south.
 describe.each(['orientation', 'accelMag'] as const)('acceptance check 4, by %s', (source) => {
   it('guides to the wealth direction, and locks on with one haptic', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
+import { changeSettings } from '@/stores/settings';
 import { renderApp } from '../support/renderApp';
 
 it('announces a form error to the screen reader', async () => {
@@ -9,6 +10,17 @@ it('announces a form error to the screen reader', async () => {
   await act(async () => fireEvent.press(saveButton));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('請輸入稱呼。');
+});
+
+it('announces nothing from an inactive tab', async () => {
+  await renderApp('/search');
+  await screen.findByText('大小月');
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: '更多' })));
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await act(async () => changeSettings({ language: 'en' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 it('selects the next option of a menu on a VoiceOver increment', async () => {

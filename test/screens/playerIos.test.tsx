@@ -69,7 +69,7 @@ async function openPlayer() {
           </AppProviders>
         </SafeAreaInsetsContext.Provider>
       ),
-      player: PlayerRoute,
+      player: { default: PlayerRoute },
       ...Object.fromEntries(pages.map((route) => [route, Page])),
     },
     { initialUrl: '/' },

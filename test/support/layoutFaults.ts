@@ -14,11 +14,7 @@ export function findLayoutFaults(): string[] {
   }
 
   function isVisible(element) {
-    // Inactive tabs stay mounted behind the active one, in a full-height aria-hidden container.
-    const isInactiveScreen = listAncestors(element).some(
-      (ancestor) => ancestor.ariaHidden === 'true' && ancestor.clientHeight > innerHeight / 2,
-    );
-    return !isInactiveScreen && element.checkVisibility({ opacityProperty: true });
+    return element.checkVisibility({ opacityProperty: true });
   }
 
   function findScrollContainer(element) {

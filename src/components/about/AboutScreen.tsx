@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
+import { LicensesScreen } from '@/components/lazyScreens';
 import { SutraCredits } from '@/components/sutras/SutraCredits';
 import {
   Card,
@@ -14,12 +15,14 @@ import {
 } from '@/components/ui';
 import { RADII } from '@/constants/tokens';
 import { useMessages } from '@/hooks/useMessages';
+import { usePreload } from '@/hooks/usePreload';
 import { aboutMessages } from '@/locales/about';
 import { commonMessages } from '@/locales/common';
 import { moreMessages } from '@/locales/more';
 import { APP_CONFIG } from '@/services/appConfig';
 
 const ICON = require('../../../assets/icons/icon.png') as number;
+const PRELOADERS = [LicensesScreen.preload];
 const CREDITS = [
   'calendar',
   'activities',
@@ -35,6 +38,7 @@ export function AboutScreen(): ReactElement {
   const t = useMessages(aboutMessages);
   const common = useMessages(commonMessages);
   const more = useMessages(moreMessages);
+  usePreload(PRELOADERS);
   return (
     <Screen title={more('about')}>
       <Card className="items-center gap-1 p-4 pt-6">

@@ -12,7 +12,12 @@ import { CategoryGrid } from './CategoryGrid';
 import { Results } from './Results';
 import { Suggestions } from './Suggestions';
 
-const PRELOADERS = [loadSearchIndex];
+async function preloadSearchIndex(): Promise<boolean> {
+  loadSearchIndex();
+  return true;
+}
+
+const PRELOADERS = [preloadSearchIndex];
 
 export function SearchScreen(): ReactElement {
   const t = useMessages(dreamsMessages);

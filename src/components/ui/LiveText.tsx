@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Text, type TextProps } from 'react-native';
 
@@ -6,13 +7,15 @@ export function LiveText(props: TextProps): ReactElement {
   const { children, role } = props;
   const isAnnouncedOnMount = role === 'alert' || role === 'status';
   const previousText = useRef(isAnnouncedOnMount ? '' : children);
+  const isScreenFocused = useIsFocused();
 
   useEffect(() => {
-    if (typeof children === 'string' && children !== '' && children !== previousText.current) {
+    const hasChanged = children !== previousText.current;
+    if (isScreenFocused && hasChanged && typeof children === 'string' && children !== '') {
       AccessibilityInfo.announceForAccessibility(children);
     }
     previousText.current = children;
-  }, [children]);
+  }, [children, isScreenFocused]);
 
   return <Text {...props} />;
 }

@@ -1,5 +1,5 @@
-import type { ComponentType, ReactElement } from 'react';
-import { lazy, useLazy } from '@/hooks/useLazy';
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { lazy, useLazy, type Loader } from '@/hooks/useLazy';
 import { useMessages } from '@/hooks/useMessages';
 import { commonMessages } from '@/locales/common';
 import { Banner } from './Banner';
@@ -24,7 +24,7 @@ export function Pending({ failed, load }: { failed: boolean; load: () => void })
 export function lazyScreen<Props extends object>(
   fetchScreen: () => Promise<ComponentType<Props>>,
   { tab = false } = {},
-): ComponentType<Props> & { preload: () => void } {
+): ComponentType<Props> & { preload: Loader } {
   const source = lazy(fetchScreen);
   function LazyScreen(props: Props): ReactElement {
     const { value: Loaded, ...pending } = useLazy(source);
@@ -35,5 +35,6 @@ export function lazyScreen<Props extends object>(
       </Screen>
     );
   }
-  return Object.assign(LazyScreen, { preload: source.getState().load });
+  // The router renders a mounted route again on each navigation to it.
+  return Object.assign(memo(LazyScreen), { preload: source.getState().load });
 }
