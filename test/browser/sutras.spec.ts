@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { expect, test } from '@playwright/test';
 import shelf from '../../assets/generated/sutras';
 import { openApp } from '../../scripts/browser/openApp';
+import { findLayoutFaults } from '../support/layoutFaults';
 
 const reader = (page) => page.locator('[role=document]');
 const press = (page, name) => page.getByRole('button', { name }).click();
@@ -74,6 +75,7 @@ function readRealTexts() {
     await expect(page.getByRole('button', { name: '放大字級' })).toBeDisabled();
     await expectPlace('Hant');
     await page.setViewportSize({ width: 320, height: 640 });
+    await press(page, '字級與外觀');
     for (let size = 34; size > 18; size -= 2) await press(page, '縮小字級');
     await expect(page.getByRole('button', { name: '縮小字級' })).toBeDisabled();
     await expectPlace('Hant');
@@ -84,6 +86,26 @@ function readRealTexts() {
     await expectPlace('Hans');
     expect(await savedOffset(page)).toBe(offset);
   });
+
+  for (const language of ['zh-Hant', 'zh-Hans', 'en']) {
+    test.describe(`the controls at 320×568 and the largest text, in ${language}`, () => {
+      test.use({ viewport: { width: 320, height: 568 } });
+      test.beforeEach(({ page }) =>
+        openApp(page, '/sutras/heart', { language, textSize: 'largest' }),
+      );
+
+      test('cover a tenth of the screen at most', async ({ page }) => {
+        const { height } = await page.getByRole('toolbar').boundingBox();
+        expect(height).toBeLessThanOrEqual(568 / 10);
+      });
+
+      test('expand without a layout fault', async ({ page }) => {
+        await page.getByRole('button', { expanded: false }).click();
+        await expect(page.getByRole('checkbox')).toBeInViewport({ ratio: 1 });
+        expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+      });
+    });
+  }
 
   test('contents and search lead to their lines, and a tap puts the controls away', async ({
     page,

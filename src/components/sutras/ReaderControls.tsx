@@ -1,25 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Chip, COLUMN, Segmented, Tag, Text } from '@/components/ui';
+import { Chip, COLUMN, Icon, Tag, Tap, Text } from '@/components/ui';
+import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useMark, useReadingChoices } from '@/hooks/useReading';
-import { TEXT_SIZES, type ShelfEntry } from '@/lib/sutras';
+import type { ShelfEntry } from '@/lib/sutras';
 import { sutrasMessages } from '@/locales/sutras';
-import { useLook } from '@/providers/LookProvider';
 import { changeReading } from '@/stores/reading';
-import { changeSettings } from '@/stores/settings';
+import { DisplayControls } from './DisplayControls';
 import { ReadingProgress } from './ReadingProgress';
-import { Stepper } from './Stepper';
-
-const THEMES = ['paper', 'night'] as const;
 
 interface Props {
   entry: ShelfEntry;
   hasPinyin: boolean;
   /** Given while a chapter or a match has led away from the place. */
   onReturn?: () => void;
-  onHeight: (height: number) => void;
 }
 
 /** At the start there is no place to speak of, and a recitation may just have been counted. */
@@ -34,18 +30,23 @@ function Standing({ entry }: Pick<Props, 'entry'>): ReactElement {
   );
 }
 
-export function ReaderControls({ entry, hasPinyin, onReturn, onHeight }: Props): ReactElement {
+function PinyinChip(): ReactElement {
   const t = useMessages(sutrasMessages);
-  const { theme } = useLook();
-  const { bottom } = useSafeAreaInsets();
-  const { size, showPinyin } = useReadingChoices();
-  const { min, max, step } = TEXT_SIZES;
+  const { showPinyin } = useReadingChoices();
   return (
-    <View
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-      className={`${COLUMN} absolute bottom-0 rounded-t-sheet border border-b-0 border-line bg-raised px-4`}
-      style={{ paddingBottom: bottom }}
-    >
+    <Chip
+      role="checkbox"
+      label={t('reader.pinyin')}
+      on={showPinyin}
+      onPress={() => changeReading({ showPinyin: !showPinyin })}
+    />
+  );
+}
+
+function FullControls({ entry, hasPinyin, onReturn }: Props): ReactElement {
+  const t = useMessages(sutrasMessages);
+  return (
+    <>
       <View className="min-h-touch flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2">
         {onReturn ? (
           <Chip icon="bookmark" label={t('reader.return')} onPress={onReturn} />
@@ -53,40 +54,58 @@ export function ReaderControls({ entry, hasPinyin, onReturn, onHeight }: Props):
           <Standing entry={entry} />
         )}
         <ReadingProgress entry={entry} />
-        {hasPinyin && (
-          <Chip
-            role="checkbox"
-            label={t('reader.pinyin')}
-            on={showPinyin}
-            onPress={() => changeReading({ showPinyin: !showPinyin })}
-          />
-        )}
+        {hasPinyin && <PinyinChip />}
       </View>
-      <View className="flex-row flex-wrap gap-2 pb-3">
-        <View className="grow">
-          <Stepper
-            value={t('reader.size', { size })}
-            down={{
-              label: t('reader.smaller'),
-              disabled: size <= min,
-              onPress: () => changeReading({ size: size - step }),
-            }}
-            up={{
-              label: t('reader.larger'),
-              disabled: size >= max,
-              onPress: () => changeReading({ size: size + step }),
-            }}
-          />
+      <DisplayControls />
+    </>
+  );
+}
+
+/** One row, for screens on which the full controls would wrap. A button expands the rest. */
+function CompactControls({ entry, hasPinyin, onReturn }: Props): ReactElement {
+  const t = useMessages(sutrasMessages);
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <View className="flex-row items-center gap-2 py-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          {onReturn ? (
+            <Chip icon="bookmark" label={t('reader.return')} onPress={onReturn} />
+          ) : (
+            <>
+              <Standing entry={entry} />
+              <ReadingProgress entry={entry} />
+            </>
+          )}
         </View>
-        <View className="grow">
-          <Segmented
-            label={t('reader.theme')}
-            options={THEMES.map((value) => ({ value, label: t(`reader.${value}`) }))}
-            value={theme}
-            onChange={(chosen) => changeSettings({ theme: chosen })}
-          />
-        </View>
+        <Tap
+          aria-label={t('reader.display')}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          className="h-touch w-touch items-center justify-center rounded-full bg-well"
+        >
+          <Icon name={isExpanded ? 'chevron-down' : 'text-outline'} tone="accent" />
+        </Tap>
       </View>
+      {isExpanded && <DisplayControls>{hasPinyin && <PinyinChip />}</DisplayControls>}
+    </>
+  );
+}
+
+export function ReaderControls({
+  onHeight,
+  ...props
+}: Props & { onHeight: (height: number) => void }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { narrow } = useLayout();
+  return (
+    <View
+      role="toolbar"
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      className={`${COLUMN} absolute bottom-0 rounded-t-sheet border border-b-0 border-line bg-raised px-4`}
+      style={{ paddingBottom: bottom }}
+    >
+      {narrow ? <CompactControls {...props} /> : <FullControls {...props} />}
     </View>
   );
 }
