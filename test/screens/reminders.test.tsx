@@ -12,7 +12,12 @@ import {
   resetPhone,
   tapNotice,
 } from '../support/notificationSystem';
-import { EVES_OF_2025, NOTHING_ON, TEN_DAYS_OF_SHORT_MONTH } from '../support/reminderSamples';
+import {
+  EVERYTHING_ON,
+  EVES_OF_2025,
+  NOTHING_ON,
+  TEN_DAYS_OF_SHORT_MONTH,
+} from '../support/reminderSamples';
 import { renderApp } from '../support/renderApp';
 
 const mockDevice = { zone: 'UTC' };
@@ -166,4 +171,34 @@ it('opens the day of a tapped notice, from a cold start and while running', asyn
   expect(phone.lastResponse).toBeNull();
   await settle(() => tapNotice(deliverNotice('reminder-2025-02-28')));
   expect(app.getPathname()).toBe('/day/2025-02-28');
+});
+
+describe('a reminder from the converter', () => {
+  /** 1958-09-27 was the Mid-Autumn Festival, which falls on 6 October in 2025. */
+  async function saveMidAutumnBirthday() {
+    await open('/convert');
+    await press('radio', '國曆轉農曆');
+    fireEvent.changeText(screen.getByLabelText('國曆日期'), '1958-9-27');
+    await press('button', '每年農曆這天提醒我');
+    fireEvent.changeText(screen.getByLabelText('名稱'), '阿嬤');
+    await press('button', '儲存');
+  }
+
+  it('is scheduled on the next lunar birthday', async () => {
+    await saveMidAutumnBirthday();
+    expect(pendingNotices()[0].at).toBe('2025-10-06T07:00');
+    expect(screen.getByRole('button', { name: '已加入提醒：阿嬤' })).toBeOnTheScreen();
+  });
+
+  it('says when lunar reminders are switched off', async () => {
+    // 2025-01-01 is day 2 of the twelfth lunar month.
+    await open('/convert', { custom: [{ lunarMonth: 12, lunarDay: 2, label: '阿公' }] });
+    expect(screen.getByRole('button', { name: /阿公/ })).toHaveTextContent(/已關閉/);
+  });
+
+  it('leads to the list when twenty dates are saved', async () => {
+    const app = await open('/convert', { custom: EVERYTHING_ON.custom });
+    await press('button', /已有20個日子/);
+    expect(app.getPathname()).toBe('/reminders');
+  });
 });

@@ -5,7 +5,10 @@ import type { Sharing } from '@/hooks/useSharing';
 import { shareMessages } from '@/locales/share';
 
 /** Says how sharing went, unless the share sheet has already shown it. */
-export function SharingNote({ outcome }: Pick<Sharing, 'outcome'>): ReactElement | null {
+export function SharingNote({
+  outcome,
+  className = '',
+}: Pick<Sharing, 'outcome'> & { className?: string }): ReactElement | null {
   const t = useMessages(shareMessages);
   if (!outcome || outcome === 'offered') return null;
   return (
@@ -14,7 +17,7 @@ export function SharingNote({ outcome }: Pick<Sharing, 'outcome'>): ReactElement
       aria-live="polite"
       variant="secondary"
       tone={outcome === 'failed' ? 'danger' : 'jade'}
-      className="px-1 text-center"
+      className={`px-1 text-center ${className}`}
     >
       {t(outcome)}
     </Text>

@@ -23,9 +23,14 @@ interface Props {
   control: Control<CustomDraft, unknown, CustomDate>;
 }
 
+interface FormProps extends Props {
+  /** Focuses the name field on mount. */
+  autoFocus: boolean;
+}
+
 const CALENDARS = ['lunar', 'solar'] as const;
 
-function KindAndLabel({ control }: Props): ReactElement {
+function KindAndLabel({ control, autoFocus }: FormProps): ReactElement {
   const t = useMessages(remindersMessages);
   const { field: kind } = useController({ control, name: 'kind' });
   const {
@@ -47,6 +52,7 @@ function KindAndLabel({ control }: Props): ReactElement {
       />
       <Field
         ref={ref}
+        autoFocus={autoFocus}
         label={t('form.label')}
         placeholder={t(`form.example.${kind.value}`)}
         aside={`${length} / ${LONGEST_CUSTOM_LABEL}`}
@@ -126,13 +132,13 @@ function Understood({ control }: Props): ReactElement | null {
   );
 }
 
-export function CustomDateFields({ control }: Props): ReactElement {
+export function CustomDateFields({ control, autoFocus }: FormProps): ReactElement {
   const t = useMessages(remindersMessages);
   const { stacked } = useLayout();
   const { field: calendar } = useController({ control, name: 'date.calendar' });
   return (
     <>
-      <KindAndLabel control={control} />
+      <KindAndLabel control={control} autoFocus={autoFocus} />
       <Labelled label={t('form.calendar')}>
         <Segmented
           label={t('form.calendar')}

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useObservances } from '@/hooks/useReminders';
-import { customDateKey, type CustomDate } from '@/lib/reminders';
+import { customDateKey, type CustomDate, type YearlyDate } from '@/lib/reminders';
 import { customDraftSchema, draftOfCustom } from '@/lib/reminders/customDraft';
 import { commonMessages } from '@/locales/common';
 import { remindersMessages } from '@/locales/reminders';
@@ -14,10 +14,12 @@ import { CustomDateFields } from './CustomDateFields';
 interface Props {
   /** The date to edit; absent for a new one. */
   saved?: CustomDate;
+  /** Prefills a new date, which then lacks only its name. */
+  initialDate?: YearlyDate;
   onClose: () => void;
 }
 
-export function CustomDateSheet({ saved, onClose }: Props): ReactElement {
+export function CustomDateSheet({ saved, initialDate, onClose }: Props): ReactElement {
   const t = useMessages(remindersMessages);
   const common = useMessages(commonMessages);
   const [question, setQuestion] = useState<'discard' | 'delete'>();
@@ -26,7 +28,9 @@ export function CustomDateSheet({ saved, onClose }: Props): ReactElement {
   );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(customDraftSchema(others)),
-    defaultValues: draftOfCustom(saved),
+    defaultValues: draftOfCustom(
+      initialDate ? { ...initialDate, label: '', kind: 'birthday' } : saved,
+    ),
   });
 
   const save = handleSubmit((date) => {
@@ -63,7 +67,7 @@ export function CustomDateSheet({ saved, onClose }: Props): ReactElement {
       onClose={formState.isDirty ? () => setQuestion('discard') : onClose}
       footer={footer}
     >
-      <CustomDateFields control={control} />
+      <CustomDateFields control={control} autoFocus={Boolean(initialDate)} />
       {saved && !question && (
         <Button kind="danger" label={common('delete')} onPress={() => setQuestion('delete')} />
       )}

@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openDay } from '@/components/calendar/dayLink';
 import { RowGroup, Section, Segmented, SwitchRow, Tap, Text } from '@/components/ui';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
 import { useToday } from '@/hooks/useNow';
@@ -20,9 +21,13 @@ function FastDay({ day, date }: FastMonth['days'][number]): ReactElement {
   const today = useToday();
   const solar = solarParts(date);
   const isPast = date < today;
+  const shortDate =
+    date === today
+      ? w.relativeDay(date, today)
+      : t('fast.shortDate', { ...solar, monthName: w.month(solar.month, 'short') });
   return (
     <Tap
-      aria-label={`${w.lunarDay(day)} ${w.date(date)}`}
+      aria-label={`${w.lunarDay(day)} ${shortDate}, ${w.date(date)}`}
       onPress={() => openDay(date)}
       className={`min-h-touch items-center rounded-cell border py-1 ${isPast ? 'bg-transparent' : 'bg-well'} ${date === today ? 'border-jade' : 'border-transparent'}`}
     >
@@ -30,9 +35,7 @@ function FastDay({ day, date }: FastMonth['days'][number]): ReactElement {
         {w.lunarDay(day)}
       </Text>
       <Text variant="label" tone={isPast ? 'faint' : 'soft'}>
-        {date === today
-          ? w.relativeDay(date, today)
-          : t('fast.shortDate', { ...solar, monthName: w.month(solar.month, 'short') })}
+        {shortDate}
       </Text>
     </Tap>
   );
@@ -79,10 +82,12 @@ export function FastDays(): ReactElement {
     () => fastMonths({ schedule, shortMonthEarly }, today).filter(({ days }) => days.length > 0),
     [schedule, shortMonthEarly, today],
   );
+  // Up to 20 cells, which would delay the screen's first paint.
+  const isPainted = useAfterFirstPaint();
   return (
     <Section title={t('fast.title')}>
       <RowGroup>
-        <View className="gap-2 p-3">
+        <View className="gap-2 px-2 py-3">
           <Segmented
             label={t('fast.title')}
             options={FAST_SCHEDULES.map((value) => ({ value, label: t(`fast.schedule.${value}`) }))}
@@ -90,19 +95,20 @@ export function FastDays(): ReactElement {
             onChange={(chosen) => changeReminders({ schedule: chosen })}
           />
           {schedule === 'none' && (
-            <Text variant="label" tone="soft" className="px-1">
+            <Text variant="label" tone="soft" className="px-2">
               {t('fast.about')}
             </Text>
           )}
         </View>
-        {months.map((month, at) => (
-          <MonthOfFasts
-            key={month.month.firstDay}
-            which={at ? 'nextMonth' : 'thisMonth'}
-            {...month}
-          />
-        ))}
-        {canStartEarly(schedule) && (
+        {isPainted &&
+          months.map((month, index) => (
+            <MonthOfFasts
+              key={month.month.firstDay}
+              which={index ? 'nextMonth' : 'thisMonth'}
+              {...month}
+            />
+          ))}
+        {isPainted && canStartEarly(schedule) && (
           <SwitchRow
             label={t('fast.early')}
             detail={t('fast.earlyDetail')}

@@ -15,6 +15,9 @@ import { LunarDaysCard } from './LunarDaysCard';
 import { TestRow } from './TestRow';
 import { Timing } from './Timing';
 
+// The converter loads the sheet through this module, which keeps the sheet in this chunk.
+export { CustomDateSheet } from './CustomDateSheet';
+
 function Reminders(): ReactElement {
   const canNotify = useStore(notificationsStore, ({ status }) => status !== 'unavailable');
   return (
@@ -22,10 +25,10 @@ function Reminders(): ReactElement {
       {!canNotify && <BrowserBanner />}
       <DeliveryBanners />
       <LunarDaysCard />
-      <Timing />
+      <FastDays />
       <Deferred>
         <CustomDates />
-        <FastDays />
+        <Timing />
         <ComingReminders />
         <RowGroup className="mt-2">
           {canNotify && <TestRow />}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateField } from '@/components/calendar/DateField';
-import { Card, Deferred, Screen, Segmented } from '@/components/ui';
+import { Card, Screen, Segmented } from '@/components/ui';
 import { CONVERSIONS, useConverter, type Converter } from '@/hooks/useConverter';
 import { useMessages } from '@/hooks/useMessages';
 import { useWording } from '@/hooks/useWording';
@@ -10,8 +10,7 @@ import { commonMessages } from '@/locales/common';
 import { convertMessages } from '@/locales/convert';
 import { dateAndWeekday } from '../dayWords';
 import { ViewSwitch } from '../ViewSwitch';
-import { Anniversaries } from './Anniversaries';
-import { Converted } from './Converted';
+import { ConversionResult } from './ConversionResult';
 import { LunarFields } from './LunarFields';
 
 function SolarField({ typed, type, date: { value, error } }: Converter): ReactElement {
@@ -29,6 +28,7 @@ function SolarField({ typed, type, date: { value, error } }: Converter): ReactEl
         hint={value ? dateAndWeekday(value, w) : message}
         error={unfinished ? undefined : message}
         enterKeyHint="done"
+        selectTextOnFocus
         onChangeText={type}
         onFocus={() => setTyping(true)}
         onBlur={() => setTyping(false)}
@@ -63,8 +63,7 @@ export function ConvertScreen(): ReactElement {
           <SolarField {...converter} />
         )}
       </Card>
-      {date.value ? <Converted date={date.value} conversion={conversion} /> : null}
-      <Deferred>{lunar && <Anniversaries lunar={lunar} />}</Deferred>
+      {lunar && <ConversionResult lunar={lunar} date={date.value} conversion={conversion} />}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dotted, lunarDateOf } from '@/components/almanac/phrases';
-import { openDay } from '@/components/calendar/dayLink';
-import { Card, Divider, ListRow, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import type { Conversion } from '@/hooks/useConverter';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
@@ -33,26 +32,22 @@ export function Converted({
       ? [t('solar'), w.date(date), dotted(w.weekday(date), w.pillar(record.dayGZ, 'day'))]
       : [t('lunar'), lunarDateOf(record, w), year];
   return (
-    <Card>
-      <View aria-live="polite" className="p-4">
-        <Text variant="label" tone="soft" className="text-center">
-          {label}
-        </Text>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant={narrow ? 'title' : 'display'}
-          tone="accent"
-          className="text-center"
-        >
-          {answer}
-        </Text>
-        <Text tone="soft" className="text-center">
-          {detail}
-        </Text>
-      </View>
-      <Divider />
-      <ListRow icon="book-outline" label={t('openDay')} onPress={() => openDay(date)} />
-    </Card>
+    <View aria-live="polite" className="p-4">
+      <Text variant="label" tone="soft" className="text-center">
+        {label}
+      </Text>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={narrow ? 'title' : 'display'}
+        tone="accent"
+        className="text-center"
+      >
+        {answer}
+      </Text>
+      <Text tone="soft" className="text-center">
+        {detail}
+      </Text>
+    </View>
   );
 }
