@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import type { IsoDate } from '@/lib/calendar';
 import {
   findCandidates,
+  getIncludedPeople,
   isNeverSuitable,
-  peopleOf,
   rangeOf,
   type Candidate,
   type FinderQuery,
@@ -41,7 +41,7 @@ export function useFinder(): Finder {
       ...rangeOf(period, today),
       purpose,
       listing: loosened === purpose ? 'unforbidden' : usual,
-      people: peopleOf(members, profiles),
+      people: getIncludedPeople(members, profiles),
       weekendsOnly,
       order,
     };

@@ -1,14 +1,14 @@
 import * as z from 'zod/mini';
-import type { IsoDate } from '@/lib/calendar';
+import type { IsoDate, Sign } from '@/lib/calendar';
 import {
   memberSchema,
+  newSignMember,
   ORDERS,
   periodSchema,
   PURPOSES,
   USUAL_DAYS,
   type Member,
   type Purpose,
-  type Role,
 } from '@/lib/finder';
 import { createSavedStore } from './savedStore';
 
@@ -24,8 +24,10 @@ const schema = z.object({
 export type FinderChoices = z.infer<typeof schema>;
 
 export const finderStore = createSavedStore<FinderChoices>('finder', {
-  version: 1,
+  version: 2,
   schema,
+  // Version 2 only adds the optional `isExcluded` to a member.
+  migrations: { 1: (choices) => choices },
   initial: {
     purpose: '嫁娶',
     period: USUAL_DAYS,
@@ -52,9 +54,20 @@ export function removeMember(id: string): void {
   changeMembers((members) => members.filter((member) => member.id !== id));
 }
 
-export function setRole(id: string, role: Role): void {
+export function addSignMember(sign: Sign): void {
+  changeMembers((members) => [...members, newSignMember(sign, members)]);
+}
+
+export function removeSignMembers(sign: Sign): void {
+  changeMembers((members) => members.filter((member) => member.sign !== sign));
+}
+
+export function updateMember(
+  id: string,
+  changes: Partial<Pick<Member, 'role' | 'isExcluded'>>,
+): void {
   changeMembers((members) =>
-    members.map((member) => (member.id === id ? { ...member, role } : member)),
+    members.map((member) => (member.id === id ? { ...member, ...changes } : member)),
   );
 }
 

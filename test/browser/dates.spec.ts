@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import { convertIcsCalendar } from 'ts-ics';
 import { openApp } from '../../scripts/browser/openApp';
+import { auditScreen } from '../support/auditScreen';
 
 const profile = (id: string, label: string, birthSolar: string) => ({
   id,
@@ -20,6 +21,7 @@ const stored = {
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const dates = (page: Page) => button(page, /^\d+月 ?\d+/);
@@ -105,11 +107,11 @@ test('a family ranks May, sees each reason and shares a shortlist without birth 
   expect(text).toContain('=1+1 · 馬、王, "小"; 雯 · 猴');
   expect(convertIcsCalendar(undefined, calendar).events).toMatchObject([
     { summary: '宜嫁娶', start: { date: new Date('2027-05-07') } },
-    { summary: '⚠ 宜嫁娶', description: expect.stringContaining('與=1+1相沖') },
+    { summary: '⚠ 宜嫁娶', description: expect.stringContaining('⚠ 與=1+1生肖相沖') },
   ]);
   expect(parse(table, { bom: true, columns: true })).toMatchObject([
-    { 日期: '2027-05-07', 分數: '4' },
-    { 加減分: expect.stringContaining('王, "小"; 雯') },
+    { 日期: '2027-05-07', 好處: '傳統上是吉利的日子 · 與=1+1生肖相合 · 不沖任何一位家人' },
+    { 好處: expect.stringContaining('王, "小"; 雯') },
   ]);
   expect(text + calendar + table).not.toMatch(/199[02]/);
 
@@ -155,7 +157,8 @@ test('every search has a way on', async ({ page }) => {
   await choosePurpose(page, '搬家', '搬家');
   await chooseRange(page, '2027-4-18', '2027-4-18');
   await button(page, '加入生肖').click();
-  await radio(page, '雞').click();
+  await checkbox(page, '雞').click();
+  await button(page, '完成').click();
   await expect(dates(page)).toContainText([/宜移徙.*與屬雞者相沖.*這天忌入宅/]);
 });
 
@@ -254,4 +257,52 @@ test('lunar dates convert both ways, and the leap switch says when it does not a
   await expect(button(page, /^20\d\d年/)).toHaveCount(10);
   await button(page, '2027年9月15日').click();
   await expect(page).toHaveURL(/day\/2027-09-15/);
+});
+
+test('the sign sheet with a repeated sign passes the screen audit', async ({ page }) => {
+  await openApp(page, '/dates');
+  await button(page, '加入生肖').click();
+  for (const sign of ['雞', '猴', '龍']) await checkbox(page, sign).click();
+  await button(page, '有家人同生肖？').click();
+  await button(page, '再一位屬雞').click();
+  await expect(checkbox(page, '雞 ×2')).toBeChecked();
+  expect(await auditScreen(page)).toEqual({});
+});
+
+test('the converter with a saved reminder passes the screen audit', async ({ page }) => {
+  await openApp(page, '/convert');
+  await radio(page, '國曆轉農曆').click();
+  await button(page, '每年農曆這天提醒我').click();
+  await page.getByRole('textbox', { name: '名稱' }).fill('Great-aunt Wilhelmina');
+  await button(page, '儲存').click();
+  await expect(button(page, '已加入提醒')).toBeVisible();
+  expect(await auditScreen(page)).toEqual({});
+});
+
+test('the converter offers a retry when the reminder form fails to load', async ({ page }) => {
+  const chunkUrl = /RemindersScreen-.*\.js/;
+  await page.route(chunkUrl, (route) => route.abort());
+  const preloadFailure = page.waitForEvent('requestfailed', (request) =>
+    chunkUrl.test(request.url()),
+  );
+  await openApp(page, '/convert');
+  await preloadFailure;
+  await button(page, '每年農曆這天提醒我').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.unroute(chunkUrl);
+  await page.getByRole('alert').getByRole('button').click();
+  await expect(page.getByRole('textbox', { name: '農曆月份' })).toHaveValue('12');
+});
+
+test('the converter exports ten years of a lunar date', async ({ page }) => {
+  await openApp(page, '/convert');
+  await pick(page, '月', '8');
+  await pick(page, '日', '15');
+  const { events = [] } = convertIcsCalendar(undefined, await download(page, '加入行事曆'));
+  expect(events).toHaveLength(10);
+  // The Mid-Autumn Festival of 2027.
+  expect(events[0]).toMatchObject({
+    summary: '農曆八月十五',
+    start: { date: new Date('2027-09-15') },
+  });
 });

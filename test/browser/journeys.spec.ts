@@ -59,6 +59,7 @@ test.describe('Traditional Chinese at 320 px', () => {
     await test.step('select the ten-day schedule', async () => {
       await openTab(page, '更多');
       await tapButton(page, /^提醒與齋日/);
+      await expect(page.getByRole('radio', { name: '十齋' })).toBeInViewport({ ratio: 1 });
       await selectRadio(page, '十齋');
       // Lunar days 1, 8, 14, 15, 18, 23, 24, 28 and 29; this month has no day 30.
       const expectedDates = ['今天', '1/15', '1/21', '1/22', '1/25', '1/30', '1/31', '2/4', '2/5'];
@@ -137,10 +138,11 @@ test.describe('Simplified Chinese', () => {
       await page.getByRole('combobox', { name: '日' }).selectOption('2');
       await tapButton(page, '保存');
       await expect(page.getByRole('checkbox', { name: '小雯 · 猴' })).toBeChecked();
-      for (const sign of ['马', '兔', '龙', '虎', '蛇']) {
-        await openSheet(page, '添加生肖');
-        await selectRadio(page, sign);
+      await openSheet(page, '添加生肖');
+      for (const name of ['马', '兔', '龙', '虎', '蛇']) {
+        await page.getByRole('checkbox', { name, exact: true }).click();
       }
+      await tapButton(page, '完成');
       await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(6);
     });
 
@@ -158,7 +160,7 @@ test.describe('Simplified Chinese', () => {
       await expect(candidates.first()).toContainText(/2月21周日.*辛未日5分/);
     });
 
-    await test.step('share the best date without the birth date', async () => {
+    await test.step('share the best date in plain words, without the birth date', async () => {
       await page.getByRole('checkbox', { name: '2027年2月21日' }).click();
       await openSheet(page, '分享备选（1）');
       await tapButton(page, '以文字分享');
@@ -168,6 +170,8 @@ test.describe('Simplified Chinese', () => {
       for (const person of ['小雯', '属马', '属兔', '属龙', '属虎', '属蛇']) {
         expect(sharedText).toContain(person);
       }
+      expect(sharedText).toContain('与属马的人、属兔的人生肖相合');
+      expect(sharedText).not.toMatch(/\d分|\+\d|玉堂|执日|六合|三合/);
       expect(sharedText).not.toContain('1992');
     });
   });
@@ -176,7 +180,7 @@ test.describe('Simplified Chinese', () => {
 test.describe('English in Los Angeles', () => {
   test.use({ locale: 'en-US', timezoneId: 'America/Los_Angeles' });
 
-  test('a new user sees the lunar year change and finds a lunar birthday', async ({ page }) => {
+  test('a new user sees the lunar year change and saves a lunar birthday', async ({ page }) => {
     const newYearsEveHeader = page.getByRole('button', {
       name: '5 Friday Lunar year of the Fire Horse Month 12, Day 29',
     });
@@ -196,6 +200,7 @@ test.describe('English in Los Angeles', () => {
       await expect(newYearsEveHeader).toContainText('乙卯');
       await expect(getButton(page, 'Lunar New Year’s Eve')).toBeVisible();
       await expect(getButton(page, /^Wealth NE/)).toBeVisible();
+      await expect(getButton(page, /^Rooster clash/)).toContainText('Avoid west');
       await expect(rolloverNotice).toBeHidden();
     });
 
@@ -223,6 +228,18 @@ test.describe('English in Los Angeles', () => {
       ).toBeVisible();
       await expect(getButton(page, '30 September 2027 Thu')).toBeVisible();
       await expect(getButton(page, '18 October 2028 Wed')).toBeVisible();
+    });
+
+    await test.step('save it as a yearly reminder without scrolling or retyping', async () => {
+      await expect(getButton(page, 'Add ten years to a calendar')).toBeInViewport({ ratio: 1 });
+      await openSheet(page, 'Remind me every lunar year');
+      await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+      await page.keyboard.type('Grandma');
+      await tapButton(page, 'Save');
+      await expect(page).toHaveURL('/convert');
+      await tapButton(page, /^In your reminders: Grandma A browser can’t alert you/);
+      await expect(page).toHaveURL('/reminders');
+      await expect(getButton(page, /^Grandma Month 9, Day 1.*30 Sep 2027/)).toBeVisible();
     });
   });
 });

@@ -1,4 +1,4 @@
-/** What every sample of a store must decode to in this release, whatever the sample's version. */
+/** What each sample of a store must decode to, unless `EXPECTED_RECORDS_BY_SAMPLE` lists it. */
 export const EXPECTED_RECORDS = {
   profiles: {
     profiles: [
@@ -102,6 +102,17 @@ export const EXPECTED_RECORDS = {
       isVerified: true,
       isModerator: false,
     },
+  },
+};
+
+/** Samples with data that an earlier version could not hold. */
+export const EXPECTED_RECORDS_BY_SAMPLE = {
+  'finder.v2.json': {
+    ...EXPECTED_RECORDS.finder,
+    members: [
+      { id: '5f0c2a6e-8d1b-4c37-9a52-0e6b7d3f1a01', role: 'principal' },
+      { id: '馬1', sign: '馬', role: 'family', isExcluded: true },
+    ],
   },
 };
 

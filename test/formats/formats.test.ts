@@ -7,7 +7,11 @@ import { BACKUP_VERSION } from '@/lib/backup';
 import { decodeRecord } from '@/lib/records';
 import { parseBackupFile } from '@/stores/backup';
 import type { SavedStore } from '@/stores/savedStore';
-import { EXPECTED_BACKUP_DATA, EXPECTED_RECORDS } from './expectedValues';
+import {
+  EXPECTED_BACKUP_DATA,
+  EXPECTED_RECORDS,
+  EXPECTED_RECORDS_BY_SAMPLE,
+} from './expectedValues';
 import { readSample, SAMPLE_DIRECTORY } from './readSample';
 
 /** Scans the source, so that a new store is tested without being listed here. */
@@ -44,7 +48,7 @@ describe.each(stores)('the $name store', ({ name, format, load }) => {
   it.each(requiredSamples)('decodes %s without loss', (fileName) => {
     expect(decodeRecord(format, readSample(fileName))).toEqual({
       whole: true,
-      value: EXPECTED_RECORDS[name],
+      value: EXPECTED_RECORDS_BY_SAMPLE[fileName] ?? EXPECTED_RECORDS[name],
     });
   });
 

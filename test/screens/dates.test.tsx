@@ -26,8 +26,8 @@ const opened = decodeRecord(
   JSON.stringify({ version: 1, value: FIRST_RELEASE }),
 );
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
@@ -42,6 +42,49 @@ it('opens the choices that the first release saved', () => {
   expect(opened).toEqual({ whole: true, value: FIRST_RELEASE });
 });
 
+describe('relatives known by their sign', () => {
+  const getSavedSigns = () => finderStore.getState().value.members.map(({ sign }) => sign);
+
+  it('adds each sign with one tap', async () => {
+    await renderApp('/dates');
+    await press('加入生肖');
+    for (const sign of ['兔', '龍', '虎']) await press(sign, 'checkbox');
+    expect(getSavedSigns()).toEqual(['馬', '猴', '兔', '龍', '虎']);
+  });
+
+  it('adds a second person with the same sign', async () => {
+    await renderApp('/dates');
+    await press('加入生肖');
+    await press('有家人同生肖？');
+    await press('再一位屬馬');
+    await press('完成');
+    expect(screen.getByRole('checkbox', { name: '屬馬（2）' })).toBeChecked();
+  });
+
+  it('removes a sign that is unticked in the sheet', async () => {
+    await renderApp('/dates');
+    await press('加入生肖');
+    await press('馬', 'checkbox');
+    expect(getSavedSigns()).toEqual(['猴']);
+  });
+
+  it('stops checking a sign that is unticked in the finder, and keeps its chip', async () => {
+    await renderApp('/dates');
+    expect(await screen.findByText(/天有警示/)).toBeOnTheScreen();
+    await press('屬馬', 'checkbox');
+    expect(screen.getByRole('checkbox', { name: '屬馬' })).not.toBeChecked();
+    expect(screen.queryByText(/天有警示/)).toBeNull();
+  });
+
+  it('keeps the role of a sign that is unticked and ticked again', async () => {
+    await renderApp('/dates');
+    await press('屬猴', 'checkbox');
+    expect(screen.getByText('主事者1位')).toBeOnTheScreen();
+    await press('屬猴', 'checkbox');
+    expect(screen.getByText('主事者2位')).toBeOnTheScreen();
+  });
+});
+
 describe('sharing on a phone', () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
@@ -50,7 +93,7 @@ describe('sharing on a phone', () => {
     await press('分享候選（1）');
     await press('以文字分享');
     expect(share.mock.lastCall?.[0].message).toMatch(
-      /屬馬、屬猴\n\n2027年5月7日 · 星期五\n農曆四月初二 · 丙戌日\n宜嫁娶 · 4分/,
+      /屬馬、屬猴\n\n2027年5月7日 · 星期五\n農曆四月初二 · 宜嫁娶\n傳統上是吉利的日子\n與屬馬者生肖相合\n不沖任何一位家人\n吉時/,
     );
 
     await press('加入行事曆');

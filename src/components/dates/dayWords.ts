@@ -51,11 +51,11 @@ export function closingLines(aboutHealth: boolean, w: Wording): string[] {
   return aboutHealth ? [common('neverDelayCare'), credit] : [credit];
 }
 
-function lunarLine(record: DayRecord, w: Wording): string {
+export function lunarLine(record: DayRecord, w: Wording): string {
   return shareMessages(w.language)('lunar', { date: lunarDateOf(record, w) });
 }
 
-export function lunarAndPillar(record: DayRecord, w: Wording): string {
+function lunarAndPillar(record: DayRecord, w: Wording): string {
   return dotted(lunarLine(record, w), w.pillar(record.dayGZ, 'day'));
 }
 

@@ -4,13 +4,15 @@ import { birthYearPillar, signOfBirth, type BirthProfile } from '../fortune/prof
 
 /** A bride is a principal too. */
 export const ROLES = ['family', 'principal', 'bride'] as const;
-export type Role = (typeof ROLES)[number];
+type Role = (typeof ROLES)[number];
 
 /** Someone chosen in the finder: a saved profile's id, or a bare sign with an id of its own. */
 export const memberSchema = z.object({
   id: z.string(),
   sign: z.optional(z.enum(SIGNS)),
   role: z.enum(ROLES),
+  /** An unticked bare sign. It has no profile to return to, so it stays in the list. */
+  isExcluded: z.optional(z.boolean()),
 });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -41,6 +43,15 @@ export function peopleOf(members: readonly Member[], profiles: readonly BirthPro
     const profile = profiles.find((saved) => saved.id === id);
     return profile ? { ...personOfProfile(profile), role } : [];
   });
+}
+
+/** Filters after `peopleOf`, so that excluding the first Horse does not renumber the second. */
+export function getIncludedPeople(
+  members: readonly Member[],
+  profiles: readonly BirthProfile[],
+): Person[] {
+  const excludedIds = new Set(members.filter(({ isExcluded }) => isExcluded).map(({ id }) => id));
+  return peopleOf(members, profiles).filter(({ id }) => !excludedIds.has(id));
 }
 
 /** Its id cannot be a profile's, which has no Chinese in it. */

@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useNow';
 import { useWording } from '@/hooks/useWording';
 import { solarParts } from '@/lib/calendar';
 import { isJoint, type Candidate, type FinderQuery, type Reason } from '@/lib/finder';
-import { datesMessages } from '@/locales/dates';
+import { finderMessages } from '@/locales/finder';
 import { setShortlisted } from '@/stores/finder';
 import { hourLines } from '../dayWords';
 import { verdict } from '../purposeWords';
@@ -86,7 +86,7 @@ export const CandidateCard = memo(function CandidateCard({
   starred,
   ...props
 }: Props & { starred: boolean }): ReactElement {
-  const t = useMessages(datesMessages);
+  const t = useMessages(finderMessages);
   const w = useWording();
   const { stacked } = useLayout();
   const { purpose, listing } = props.query;

@@ -1,30 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SignSheet } from '@/components/profiles/SignSheet';
 import { Chip, Icon, Tap, Text } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useNewMemberForm } from '@/hooks/useNewMemberForm';
 import { useSaved } from '@/hooks/useSaved';
 import { useWording } from '@/hooks/useWording';
-import { isMarked, newSignMember, personOfProfile, type FinderQuery } from '@/lib/finder';
+import { isMarked, peopleOf, personOfProfile, type FinderQuery, type Person } from '@/lib/finder';
 import { datesMessages } from '@/locales/dates';
-import { addMember, removeMember } from '@/stores/finder';
+import { addMember, finderStore, removeMember, updateMember } from '@/stores/finder';
 import { profilesStore } from '@/stores/profiles';
+import { FamilySignsSheet } from './FamilySignsSheet';
 import { personLabel } from './reasonWords';
 import { RolesSheet } from './RolesSheet';
 
 /** More would push the dates off the screen. */
 const CHIPS_AT_FIRST = 8;
 
+function setIncluded({ id, label }: Person, isIncluded: boolean): void {
+  const isBareSign = label === undefined;
+  if (isBareSign) updateMember(id, { isExcluded: !isIncluded });
+  else if (isIncluded) addMember({ id, role: 'family' });
+  else removeMember(id);
+}
+
 export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
   const t = useMessages(datesMessages);
   const w = useWording();
   const { profiles } = useSaved(profilesStore).value;
+  const { members } = useSaved(finderStore).value;
   const [sheet, setSheet] = useState<'sign' | 'roles'>();
   const [unfolded, setUnfolded] = useState(false);
   const openNewMemberForm = useNewMemberForm();
   const { people } = query;
   const shown = unfolded ? profiles : profiles.slice(0, CHIPS_AT_FIRST);
+  const bareSigns = peopleOf(members, []);
   const hidden = profiles.length - shown.length;
   const marked = people.filter(isMarked).length;
   const close = (): void => setSheet(undefined);
@@ -48,7 +57,7 @@ export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
         )}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
-        {[...shown.map(personOfProfile), ...people.filter(({ label }) => !label)].map((person) => {
+        {[...shown.map(personOfProfile), ...bareSigns].map((person) => {
           const { id } = person;
           const on = people.some((chosen) => chosen.id === id);
           return (
@@ -58,7 +67,7 @@ export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
               face="system"
               label={personLabel(person, w)}
               on={on}
-              onPress={() => (on ? removeMember(id) : addMember({ id, role: 'family' }))}
+              onPress={() => setIncluded(person, !on)}
             />
           );
         })}
@@ -78,9 +87,7 @@ export function PeopleChoice({ query }: { query: FinderQuery }): ReactElement {
           onPress={openNewMemberForm}
         />
       </View>
-      {sheet === 'sign' && (
-        <SignSheet onChange={(sign) => addMember(newSignMember(sign, people))} onClose={close} />
-      )}
+      {sheet === 'sign' && <FamilySignsSheet onClose={close} />}
       {sheet === 'roles' && <RolesSheet query={query} onClose={close} />}
     </View>
   );

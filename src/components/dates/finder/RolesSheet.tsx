@@ -6,7 +6,7 @@ import { useWording } from '@/hooks/useWording';
 import { categoryOfPurpose, ROLES, type FinderQuery } from '@/lib/finder';
 import { commonMessages } from '@/locales/common';
 import { datesMessages } from '@/locales/dates';
-import { setRole } from '@/stores/finder';
+import { updateMember } from '@/stores/finder';
 import { personLabel } from './reasonWords';
 
 export function RolesSheet({
@@ -48,7 +48,7 @@ export function RolesSheet({
             label={personLabel(person, w)}
             options={options}
             value={person.role === 'bride' && !hasBride ? 'principal' : (person.role ?? 'family')}
-            onChange={(role) => setRole(person.id, role)}
+            onChange={(role) => updateMember(person.id, { role })}
           />
         </View>
       ))}

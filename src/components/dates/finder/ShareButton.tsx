@@ -6,7 +6,7 @@ import { useMessages } from '@/hooks/useMessages';
 import { useSharing } from '@/hooks/useSharing';
 import { useWording } from '@/hooks/useWording';
 import type { Candidate } from '@/lib/finder';
-import { datesMessages } from '@/locales/dates';
+import { finderMessages } from '@/locales/finder';
 import { shareMessages } from '@/locales/share';
 import { SharingNote } from '../SharingNote';
 import { shortlistEvents, shortlistRows, shortlistText, type Shortlist } from './shortlist';
@@ -16,7 +16,7 @@ const DATES_IN_PREVIEW = 12;
 const FILE_NAME = 'sinan-dates';
 
 function Preview({ candidates }: Shortlist): ReactElement {
-  const t = useMessages(datesMessages);
+  const t = useMessages(finderMessages);
   const w = useWording();
   const days = candidates.length - DATES_IN_PREVIEW;
   return (
@@ -33,7 +33,7 @@ function ShareSheet(
   props: Shortlist & { starred: Candidate[]; onClose: () => void },
 ): ReactElement {
   const { query, candidates, starred, onClose } = props;
-  const t = useMessages(datesMessages);
+  const t = useMessages(finderMessages);
   const share = useMessages(shareMessages);
   const w = useWording();
   const { outcome, sendText, sendCalendar, sendTable } = useSharing();
@@ -91,7 +91,7 @@ function ShareSheet(
 }
 
 export function ShareButton({ query, candidates, shortlisted }: Finder): ReactElement {
-  const t = useMessages(datesMessages);
+  const t = useMessages(finderMessages);
   const [open, setOpen] = useState(false);
   const starred = candidates.filter(({ date }) => shortlisted.has(date));
   return (

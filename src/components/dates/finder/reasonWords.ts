@@ -18,6 +18,10 @@ export function personLabel(person: Person, w: Wording): string {
     : bareName(person, 'bare', w);
 }
 
+export function formatNames(people: Person[], w: Wording): string {
+  return w.list(people.map((person) => person.label ?? bareName(person, 'someone', w)));
+}
+
 function withMinusSign(points: number): string {
   return String(points).replace('-', '−');
 }
@@ -28,8 +32,6 @@ export function scoreWords(score: number, w: Wording): string {
 
 function causeWords(reason: Reason, w: Wording): string {
   const t = datesMessages(w.language);
-  const namesOf = (people: Person[]): string =>
-    w.list(people.map((person) => person.label ?? bareName(person, 'someone', w)));
   switch (reason.kind) {
     case 'path':
       return t('reason.path', { spirit: w.names.pathSpirit[reason.spirit] });
@@ -38,14 +40,14 @@ function causeWords(reason: Reason, w: Wording): string {
     case 'relation':
       return t(reason.points > 0 ? 'reason.relation' : 'reason.friction', {
         relation: fortuneNamesMessages(w.language)(`relation.${reason.relation}`),
-        names: namesOf(reason.people),
+        names: formatNames(reason.people, w),
       });
     case 'brideMonth':
-      return t('reason.brideMonth', { names: namesOf(reason.people) });
+      return t('reason.brideMonth', { names: formatNames(reason.people, w) });
     case 'clash':
       return t(reason.direct ? 'reason.directClash' : 'reason.clash', {
         sign: w.names.sign[reason.people[0].sign],
-        names: namesOf(reason.people),
+        names: formatNames(reason.people, w),
       });
     case 'caution':
       return labelled(w.names.caution[reason.caution], t(`caution.${reason.caution}`), w);
