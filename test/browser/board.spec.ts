@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
-import { isForBackend, testUrlOf } from '../emulator/support/backend';
+import { isForBackend } from '../emulator/support/backend';
 import {
   act,
   button,
   cards,
+  dropNextPostResponse,
   field,
   newAccount,
   open,
@@ -65,18 +66,36 @@ test('a second post within a minute must wait, and its draft survives a restart'
   await expect(cards(page)).toHaveText([/第二則/, /第一則/]);
 });
 
-test('a retry after a lost reply posts once, even after a restart', async ({ page, admin }) => {
+test('a post whose response is lost is confirmed without another tap', async ({ page, admin }) => {
+  await open(page, '/board/compose');
+  await signIn(page, await admin.addMember(newAccount()));
+  await dropNextPostResponse(page);
+  await post(page, '只有一則');
+  await expect(page.getByRole('status')).toHaveText(/已經發表，不用再送/);
+  await expect(cards(page)).toHaveText([/只有一則/]);
+});
+
+test('a post whose response is lost is confirmed on reconnecting', async ({
+  page,
+  context,
+  admin,
+}) => {
+  await open(page, '/board/compose');
+  await signIn(page, await admin.addMember(newAccount()));
+  await dropNextPostResponse(page, () => context.setOffline(true));
+  await post(page, '只有一則');
+  await expect(page.getByRole('alert')).toHaveText(/連不上伺服器/);
+
+  await context.setOffline(false);
+  await expect(page.getByRole('status')).toHaveText(/已經發表，不用再送/);
+});
+
+test('a retry after a lost response posts once when the lookup fails', async ({ page, admin }) => {
   const member = await admin.addMember(newAccount());
   await open(page, '/board/compose');
   await signIn(page, member);
-  await page.route(
-    '**/createPost',
-    async (route) => {
-      await route.fetch({ url: testUrlOf(route.request().url()) });
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await page.route(/documents:batchGet/, (route) => route.abort());
+  await dropNextPostResponse(page);
   await post(page, '只有一則');
   await expect(page.getByRole('alert')).toHaveText(/連不上伺服器/);
 

@@ -7,6 +7,7 @@ import {
   newAccount,
   open,
   post,
+  selectMode,
   signIn,
   tap,
   test,
@@ -27,8 +28,9 @@ test('a newcomer signs up, enters the mailed code, posts, and deletes the accoun
   const { email, password } = newAccount();
   await open(page, '/board');
   await tap(page, '寫留言');
+  await selectMode(page, '已有帳號');
   await field(page, '電子信箱').fill(` ${fullWidth(email.toUpperCase())} `);
-  await tap(page, '註冊帳號');
+  await selectMode(page, '註冊帳號');
   await field(page, '暱稱').fill('蘭');
   await field(page, '密碼').fill('short');
   await tap(page, '註冊');
@@ -125,4 +127,14 @@ test('a sign-in that has lapsed leads through sign-in again, back to the draft',
 
   await signIn(page, await admin.addMember(newAccount()));
   await expect(field(page, '標題')).toHaveValue('寫到一半');
+});
+
+test('compose opens on sign-in after a sign-out and a restart', async ({ page, admin }) => {
+  await open(page, '/account');
+  await tap(page, '登入');
+  await signIn(page, await admin.addMember(newAccount()));
+  await tap(page, '登出');
+  await expect(button(page, '登入')).toBeVisible();
+  await page.goto('/board/compose');
+  await expect(page.getByRole('radio', { name: '已有帳號' })).toBeChecked();
 });

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { Admin } from '../../dev/backend/admin';
 import { openApp } from '../../scripts/browser/openApp';
-import { routeToTestBackend, startTestBackend, testProject } from '../emulator/support/backend';
+import {
+  routeToTestBackend,
+  startTestBackend,
+  testProject,
+  testUrlOf,
+} from '../emulator/support/backend';
 
 /** One backend serves all the board's tests, and each starts on an empty board. */
 export const test = base.extend({
@@ -37,7 +42,10 @@ export const field = (page, label) => page.getByLabel(label, { exact: true });
 export const text = (page, words) => page.getByText(words).filter({ visible: true });
 export const cards = (page) => page.getByRole('article');
 
+export const selectMode = (page, name) => page.getByRole('radio', { name }).click();
+
 export async function signIn(page, { email, password }) {
+  await selectMode(page, '已有帳號');
   await field(page, '電子信箱').fill(email);
   await field(page, '密碼').fill(password);
   await tap(page, '登入');
@@ -48,6 +56,19 @@ export async function post(page, title, body = '辰時進門。') {
   await field(page, '標題').fill(title);
   await field(page, '內容').fill(body);
   await tap(page, '發表');
+}
+
+/** Lets the next post reach the server, runs `onStored`, then drops the response. */
+export function dropNextPostResponse(page, onStored = async () => {}) {
+  return page.route(
+    '**/createPost',
+    async (route) => {
+      await route.fetch({ url: testUrlOf(route.request().url()) });
+      await onStored();
+      await route.abort();
+    },
+    { times: 1 },
+  );
 }
 
 /** Picks an action from the ⋯ menu of `name`, and confirms it. */

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { codeMailedTo, mailsTo, testUrlOf } from '../emulator/support/backend';
-import { cards, field, newAccount, tap, test, text } from './boardFixtures';
+import { codeMailedTo, mailsTo } from '../emulator/support/backend';
+import { cards, dropNextPostResponse, field, newAccount, tap, test, text } from './boardFixtures';
 
 const POST_TITLE = '請教入厝的供品';
 const POST_BODY = '下個月搬新家，拜地基主要準備什麼？';
@@ -37,7 +37,6 @@ test('a new user signs up and posts once on an unreliable connection', async ({
 
   await test.step('retry an offline sign-up without retyping', async () => {
     await tap(page, '寫留言');
-    await tap(page, '註冊帳號');
     await field(page, '暱稱').fill(nickname);
     await field(page, '電子信箱').fill(email);
     await field(page, '密碼').fill(password);
@@ -62,15 +61,8 @@ test('a new user signs up and posts once on an unreliable connection', async ({
     await expect(field(page, '內容')).toHaveValue(POST_BODY);
   });
 
-  await test.step('lose the response after the server stores the post', async () => {
-    await page.route(
-      '**/createPost',
-      async (route) => {
-        await route.fetch({ url: testUrlOf(route.request().url()) });
-        await route.abort();
-      },
-      { times: 1 },
-    );
+  await test.step('lose the connection after the server stores the post', async () => {
+    await dropNextPostResponse(page, () => context.setOffline(true));
     await Promise.all([
       page.waitForEvent('requestfailed', (request) => request.url().endsWith('/createPost')),
       tap(page, '發表'),
@@ -78,15 +70,16 @@ test('a new user signs up and posts once on an unreliable connection', async ({
     await expect(connectionAlert).toBeVisible();
   });
 
-  await test.step('restart and resend the draft without a duplicate', async () => {
+  await test.step('restart and learn that the post went through', async () => {
+    await page.goto('about:blank');
+    await context.setOffline(false);
     await page.goto('/');
     await openBoard();
-    await expect(cards(page)).toHaveCount(1);
-    await tap(page, '寫留言');
-    await expect(field(page, '標題')).toHaveValue(POST_TITLE);
-    await expect(field(page, '內容')).toHaveValue(POST_BODY);
-    await tap(page, '發表');
+    await expect(page.getByRole('status')).toHaveText(/已經發表，不用再送/);
     await expect(cards(page)).toHaveText([new RegExp(`${POST_TITLE}.*${nickname}`)]);
+    await tap(page, '寫留言');
+    await expect(field(page, '標題')).toHaveValue('');
+    await expect(field(page, '內容')).toHaveValue('');
     const storedPosts = await admin.db.collection('posts').where('title', '==', POST_TITLE).get();
     expect(storedPosts.size).toBe(1);
   });

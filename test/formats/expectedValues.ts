@@ -102,6 +102,7 @@ export const EXPECTED_RECORDS = {
       isVerified: true,
       isModerator: false,
     },
+    hasSignedIn: true,
   },
 };
 

@@ -1,12 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
+import { queries } from '@/hooks/board/queries';
 import { draftsStore } from '@/stores/board/drafts';
 import { lastPageStore } from '@/stores/board/lastPage';
+import { memberStore } from '@/stores/board/member';
+import { postRecoveryStore } from '@/stores/board/postRecovery';
 import { renderApp } from '../support/renderApp';
 
 const mockClient = {
   account: { member: jest.fn() },
-  posts: { list: jest.fn(), create: jest.fn() },
+  posts: { list: jest.fn(), create: jest.fn(), get: jest.fn() },
 };
 
 jest.mock('@/services/board/firebase', () => ({
@@ -56,8 +59,11 @@ async function write(title) {
 
 beforeEach(async () => {
   for (const store of [draftsStore, lastPageStore]) await store.update(() => store.format.initial);
+  queries.clear();
   posts.list.mockReset();
   posts.create.mockReset();
+  posts.get.mockReset().mockResolvedValue(null);
+  postRecoveryStore.setState({ recovery: undefined });
   account.member.mockResolvedValue({
     uid: 'me',
     email: 'me@example.test',
@@ -121,3 +127,87 @@ it('keeps a text changed after a lost reply, and sends it only when asked again'
   expect(third.id).not.toBe(first.id);
   expect(third.title).toBe('改過');
 });
+
+describe('a draft whose response was lost', () => {
+  const [storedPost] = pageOf('原稿').items;
+  const getDraft = () => draftsStore.getState().value.drafts.post;
+  const saveDraft = (fields) =>
+    draftsStore.update(() => ({ drafts: { post: { id: storedPost.id, fields } } }));
+
+  beforeEach(() => {
+    posts.list.mockResolvedValue({ items: [] });
+    posts.get.mockResolvedValue(storedPost);
+  });
+
+  it('is cleared when it equals the post apart from trimmed whitespace', async () => {
+    await saveDraft({ title: ' 原稿 ', body: '內文\n' });
+    await open('/board');
+    expect(screen.getByText(/已經發表，不用再送/)).toBeVisible();
+    expect(getDraft()).toBeUndefined();
+  });
+
+  it('is cleared when the post appears on a refresh', async () => {
+    posts.get.mockResolvedValue(null);
+    await saveDraft({ title: '原稿', body: '內文' });
+    await open('/board');
+    expect(getDraft()).toBeDefined();
+
+    posts.list.mockResolvedValue({ items: [storedPost] });
+    await pull();
+    expect(getDraft()).toBeUndefined();
+  });
+
+  it('is confirmed only until the board is left', async () => {
+    await saveDraft({ title: '原稿', body: '內文' });
+    await open('/board');
+    await press('寫留言');
+    await press('返回');
+    expect(screen.getByText('還沒有留言')).toBeVisible();
+    expect(screen.queryByText(/已經發表/)).toBeNull();
+  });
+
+  it.each([
+    { title: '改過', body: '內文' },
+    { title: '原稿', body: '內文，再補一句' },
+    { title: '', body: '寫到一半' },
+  ])('is kept when it differs from the post: %j', async (fields) => {
+    await saveDraft(fields);
+    await open('/board');
+    expect(screen.getByText(/之後修改的內容還在草稿裡/)).toBeVisible();
+    expect(getDraft().fields).toEqual(fields);
+  });
+
+  it('is kept with its id when the lookup fails', async () => {
+    const fields = { title: '原稿', body: '內文' };
+    posts.get.mockRejectedValue({ code: 'unavailable' });
+    await saveDraft(fields);
+    await open('/board');
+    expect(getDraft()).toEqual({ id: storedPost.id, fields });
+  });
+
+  it('is sent as a new post, after a warning, when it was edited', async () => {
+    posts.create.mockResolvedValue(pageOf('改過').items[0]);
+    await saveDraft({ title: '改過', body: '內文' });
+    await open('/board/compose');
+    expect(screen.getByText(/修改前的版本其實已經送出/)).toBeVisible();
+    await press('發表');
+
+    const [[sentPost]] = posts.create.mock.calls;
+    expect(sentPost.title).toBe('改過');
+    expect(sentPost.id).not.toBe(storedPost.id);
+  });
+});
+
+it.each([
+  { path: '/board/compose', hasSignedIn: false, expectedButton: '註冊' },
+  { path: '/board/compose', hasSignedIn: true, expectedButton: '登入' },
+  { path: '/sign-in', hasSignedIn: false, expectedButton: '登入' },
+])(
+  'opens $path on $expectedButton when hasSignedIn is $hasSignedIn',
+  async ({ path, hasSignedIn, expectedButton }) => {
+    account.member.mockResolvedValue(null);
+    await memberStore.update(() => ({ member: null, hasSignedIn }));
+    await open(path);
+    expect(screen.getByRole('button', { name: expectedButton })).toBeVisible();
+  },
+);

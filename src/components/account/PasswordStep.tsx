@@ -7,6 +7,7 @@ import { useAccountChange } from '@/hooks/board/useAccount';
 import { useMessages } from '@/hooks/useMessages';
 import { signInForm, type SignIn } from '@/lib/board';
 import { accountMessages } from '@/locales/account';
+import { AccountModeSwitch } from './AccountModeSwitch';
 import { EmailField, PasswordField } from './fields';
 import { StepScreen } from './StepScreen';
 import type { Way, WayProps } from './ways';
@@ -19,30 +20,25 @@ export function PasswordStep({ email, onSwitch }: WayProps): ReactElement {
     defaultValues: { email, password: '' },
   });
   const submit = handleSubmit((form) => signIn.run(form));
-  const switchTo = (way: Way) => () => onSwitch(way, getValues('email'));
+  const switchTo = (way: Way): void => onSwitch(way, getValues('email'));
 
   return (
     <StepScreen
-      title={t('signIn.title')}
+      title={t('mode.title')}
       lead={t('purpose')}
       choices={
         <>
           <Button
             kind="quiet"
-            icon="person-add-outline"
-            label={t('signUp.title')}
-            onPress={switchTo('signUp')}
-          />
-          <Button
-            kind="quiet"
             icon="mail-outline"
             label={t('byCode.title')}
-            onPress={switchTo('byCode')}
+            onPress={() => switchTo('byCode')}
           />
-          <Button kind="plain" label={t('signIn.forgot')} onPress={switchTo('reset')} />
+          <Button kind="plain" label={t('signIn.forgot')} onPress={() => switchTo('reset')} />
         </>
       }
     >
+      <AccountModeSwitch value="password" onChange={switchTo} />
       <EmailField
         control={control}
         name="email"
@@ -55,7 +51,7 @@ export function PasswordStep({ email, onSwitch }: WayProps): ReactElement {
         autoComplete="current-password"
         onSubmitEditing={submit}
       />
-      <WriteButton status={signIn} label={t('signIn.title')} onPress={submit} />
+      <WriteButton status={signIn} label={t('signIn.submit')} onPress={submit} />
     </StepScreen>
   );
 }

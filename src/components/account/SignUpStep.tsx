@@ -9,6 +9,7 @@ import { useMessages } from '@/hooks/useMessages';
 import { LENGTHS, signUpForm, type SignUp } from '@/lib/board';
 import { accountMessages } from '@/locales/account';
 import { boardMessages } from '@/locales/board';
+import { AccountModeSwitch } from './AccountModeSwitch';
 import { EmailField, NicknameField, PasswordField } from './fields';
 import { StepScreen } from './StepScreen';
 import type { WayProps } from './ways';
@@ -22,13 +23,11 @@ export function SignUpStep({ email, onSwitch }: WayProps): ReactElement {
     defaultValues: { nickname: '', email, password: '' },
   });
   const submit = handleSubmit((form) => signUp.run(form));
-  const back = (): void => onSwitch('password', getValues('email'));
 
   return (
     <StepScreen
-      title={t('signUp.title')}
-      lead={t('signUp.lead')}
-      onBack={back}
+      title={t('mode.title')}
+      lead={t('purpose')}
       choices={
         <>
           <Footnote>{t('signUp.agree')}</Footnote>
@@ -38,10 +37,10 @@ export function SignUpStep({ email, onSwitch }: WayProps): ReactElement {
             label={board('rules.title')}
             onPress={() => router.navigate('/board/rules')}
           />
-          <Button kind="plain" label={t('signUp.haveOne')} onPress={back} />
         </>
       }
     >
+      <AccountModeSwitch value="signUp" onChange={(way) => onSwitch(way, getValues('email'))} />
       <NicknameField
         control={control}
         name="nickname"

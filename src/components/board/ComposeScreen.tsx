@@ -4,10 +4,17 @@ import { useWatch } from 'react-hook-form';
 import { SignInSteps } from '@/components/account/SignInSteps';
 import { Button, Card, ConfirmSheet, Footnote, IconButton, Screen } from '@/components/ui';
 import { useDraftForm } from '@/hooks/board/useDraftForm';
+import {
+  recheckUnconfirmedPost,
+  useOnDraftPosted,
+  useRecoveryOutcome,
+} from '@/hooks/board/usePostRecovery';
 import { showNewPost } from '@/hooks/board/usePosts';
 import { useMessages } from '@/hooks/useMessages';
 import { postForm } from '@/lib/board';
 import { boardMessages } from '@/locales/board';
+import { changeDraft } from '@/stores/board/drafts';
+import { POST_DRAFT_KEY } from '@/stores/board/postRecovery';
 import { FormField } from './FormField';
 import { WriteButton } from './Problem';
 
@@ -15,17 +22,35 @@ function Compose(): ReactElement {
   const t = useMessages(boardMessages);
   const navigation = useNavigation();
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const isEarlierVersionPosted = useRecoveryOutcome() === 'edited';
+
+  function returnToBoard(): void {
+    if (navigation.isFocused()) router.dismissTo('/board');
+  }
+
   const { control, status, submit, discard } = useDraftForm({
-    key: 'post',
+    key: POST_DRAFT_KEY,
     schema: postForm,
     blank: { title: '', body: '' },
     send: ({ posts }, fields, id) => posts.create({ id, ...fields }),
     onSent: (post) => {
-      if (navigation.isFocused()) router.dismissTo('/board');
+      returnToBoard();
       showNewPost(post);
     },
+    onNoResponse: recheckUnconfirmedPost,
   });
   const hasText = useWatch({ control, compute: ({ title, body }) => Boolean(title || body) });
+
+  useOnDraftPosted(() => {
+    discard();
+    returnToBoard();
+  });
+
+  function submitPost(): void {
+    // The warning above the button has announced a second post, which needs a new id.
+    if (isEarlierVersionPosted) void changeDraft(POST_DRAFT_KEY, { id: undefined });
+    submit();
+  }
 
   return (
     <Screen
@@ -41,7 +66,13 @@ function Compose(): ReactElement {
           />
         )
       }
-      footer={<WriteButton status={status} label={t('compose.send')} onPress={submit} />}
+      footer={
+        <WriteButton
+          status={isEarlierVersionPosted ? { ...status, failure: 'alreadySent' } : status}
+          label={t('compose.send')}
+          onPress={submitPost}
+        />
+      }
     >
       <Card className="gap-4 p-4">
         <FormField

@@ -20,10 +20,11 @@ const CARDS_IN_VIEW = 5;
 interface Props {
   name: ListName;
   list: Paged<Post> & { fetchedAt?: number | null };
+  header?: ReactNode;
   footer?: ReactNode;
 }
 
-export function PostList({ name, list, footer }: Props): ReactElement {
+export function PostList({ name, list, header, footer }: Props): ReactElement {
   const { items, failure, fetchedAt, more } = list;
   const t = useMessages(boardMessages);
   const { dayAndTime } = useMoments();
@@ -67,13 +68,18 @@ export function PostList({ name, list, footer }: Props): ReactElement {
           />
         }
         ListHeaderComponent={
-          failure && (
-            <ReadFailed
-              {...list}
-              failure={failure}
-              body={items && fetchedAt ? t('fetchedAt', dayAndTime(fetchedAt)) : undefined}
-            />
-          )
+          header || failure ? (
+            <View className="gap-2">
+              {header}
+              {failure && (
+                <ReadFailed
+                  {...list}
+                  failure={failure}
+                  body={items && fetchedAt ? t('fetchedAt', dayAndTime(fetchedAt)) : undefined}
+                />
+              )}
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           <View>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useMemberRefresh } from '@/hooks/board/useAccount';
+import { useUnconfirmedPostCheck } from '@/hooks/board/usePostRecovery';
 import { blockedStore } from '@/stores/board/blocked';
 import { draftsStore } from '@/stores/board/drafts';
 import { lastPageStore } from '@/stores/board/lastPage';
@@ -13,5 +14,6 @@ export async function loadSaved(): Promise<void> {
 
 export function Session({ children }: PropsWithChildren): ReactNode {
   useMemberRefresh();
+  useUnconfirmedPostCheck();
   return children;
 }

@@ -12,6 +12,8 @@ interface Options<Fields, Result> {
   blank: Fields;
   send: (client: BoardClient, fields: Fields, id: string) => Promise<Result>;
   onSent: (result: Result) => unknown;
+  /** Called when no response arrived, so the server may or may not have the text. */
+  onNoResponse?: () => void;
 }
 
 interface DraftForm<Fields extends Record<string, string>> {
@@ -25,7 +27,7 @@ interface DraftForm<Fields extends Record<string, string>> {
 export function useDraftForm<Fields extends Record<string, string>, Result>(
   options: Options<Fields, Result>,
 ): DraftForm<Fields> {
-  const { key, schema, blank, send, onSent } = options;
+  const { key, schema, blank, send, onSent, onNoResponse } = options;
   const { control, handleSubmit, reset, subscribe } = useForm<Fields>({
     resolver: zodResolver(schema),
     defaultValues: { ...blank, ...readDraft(key).fields } as DefaultValues<Fields>,
@@ -59,6 +61,7 @@ export function useDraftForm<Fields extends Record<string, string>, Result>(
       },
       onFailed: ({ code }) => {
         if (code === 'alreadySent') void changeDraft(key, { id: undefined });
+        if (code === 'unreachable' || code === 'timedOut') onNoResponse?.();
       },
     },
   );

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { BoardErrorCode, Post } from '@/lib/board';
 import type { Page, PostList } from '@/services/board';
 import { amendPage, keepPage, lastPageStore } from '@/stores/board/lastPage';
+import { reconcilePostDraft } from '@/stores/board/postRecovery';
 import { useSaved } from '../useSaved';
 import { queries, useServer } from './queries';
 import { useMember } from './useMember';
@@ -15,7 +16,10 @@ export function useFeed(): Paged<Post> & { fetchedAt: number | null } {
   const feed = usePaged(
     FEED,
     ({ posts }) => posts.list('visible'),
-    (posts) => keepPage(posts, Date.now()),
+    (posts) => {
+      keepPage(posts, Date.now());
+      for (const post of posts) reconcilePostDraft(post);
+    },
   );
   return { ...feed, fetchedAt, items: feed.items ?? (kept.length > 0 ? kept : undefined) };
 }
