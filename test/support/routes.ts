@@ -29,6 +29,12 @@ export function performInteraction(page: Page, interaction: Interaction): Promis
   return interaction.inputText ? control.fill(interaction.inputText) : control.click();
 }
 
+const READER_ROUTE: Route = {
+  path: '/sutras/heart',
+  entry: { fromPath: '/sutras', role: 'button', name: /心經/, expectedText: '觀自在菩薩' },
+  mainAction: { role: 'button', name: '搜尋經文', expectedText: '要找的字句' },
+};
+
 /** Every route except the board's, which need a backend. Used by the audits and the benchmarks. */
 // prettier-ignore
 export const ROUTES: Route[] = [
@@ -72,6 +78,11 @@ export const ROUTES: Route[] = [
     entry: { fromPath: '/', role: 'tab', name: '命理', expectedText: '我與家人' },
   },
   {
+    path: '/profile/new',
+    entry: { fromPath: '/fortune', role: 'button', name: '新增家人', expectedText: '出生時辰' },
+    mainAction: { role: 'button', name: '儲存', expectedText: '請輸入稱呼' },
+  },
+  {
     path: '/profile/p0',
     entry: { fromPath: '/fortune', role: 'button', name: '家人0號', expectedText: '家人0號的命盤' },
     mainAction: { role: 'button', name: '命卦：為什麼？', expectedText: '怎麼算出來的' },
@@ -103,6 +114,7 @@ export const ROUTES: Route[] = [
     path: '/sutras',
     entry: { fromPath: '/more', role: 'button', name: /^佛經/, expectedText: shelf.shortfall ? '沒有收錄經文' : '楞伽經' },
   },
+  ...(shelf.shortfall ? [] : [READER_ROUTE]),
   {
     path: '/player',
     entry: { fromPath: '/more', role: 'button', name: /^梵音播放/, expectedText: '選擇 MP3 檔案' },
@@ -113,7 +125,7 @@ export const ROUTES: Route[] = [
   },
   {
     path: '/reminders',
-    entry: { fromPath: '/more', role: 'button', name: /^提醒與齋日/, expectedText: '提醒時間' },
+    entry: { fromPath: '/more', role: 'button', name: /^提醒與齋日/, expectedText: '吃齋日' },
     mainAction: { role: 'button', name: /^家人1\s/, expectedText: '編輯日子' },
   },
   {
