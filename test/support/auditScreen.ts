@@ -5,12 +5,13 @@ import { PHONE } from '../../scripts/browser/chromium';
 import { findLayoutFaults } from './layoutFaults';
 
 const SMALL_PHONE = { width: 320, height: 640 };
+const ANDROID_PHONE = { width: 360, height: 780 };
 const TABLET = { width: 768, height: 1024 };
 const DESKTOP = { width: 1280, height: 800 };
 
 /** axe runs at the last viewport of each list. */
 const VIEWPORTS_BY_TEXT_SIZE = {
-  standard: [DESKTOP, SMALL_PHONE, PHONE],
+  standard: [DESKTOP, SMALL_PHONE, ANDROID_PHONE, PHONE],
   largest: [TABLET, PHONE, SMALL_PHONE],
 };
 

@@ -29,13 +29,14 @@ export function DirectionsCard({
       mode,
       label: t(mode),
       value: compassPoint[record[`${mode}Dir`]],
-      fullDirection: direction[record[`${mode}Dir`]],
+      // English abbreviates the direction, which a screen reader would spell out.
+      spokenSuffix: english ? `, ${direction[record[`${mode}Dir`]]}` : '',
     })),
     {
       mode: 'clash' as const,
       label: t('clashLabel', { sign: sign[record.clashZodiac] }),
-      value: t('shaShort', { direction: direction[clashDir], point: compassPoint[clashDir] }),
-      fullDirection: direction[clashDir],
+      value: t('shaShort', { direction: direction[clashDir] }),
+      spokenSuffix: '',
     },
   ];
 
@@ -47,13 +48,12 @@ export function DirectionsCard({
         </GradientBlock>
         <View className={`flex-1 ${stacked ? '' : 'flex-row'}`}>
           <Separated by={stacked ? <Divider /> : <View className="my-3.5 w-px bg-line" />}>
-            {cells.map(({ mode, label, value, fullDirection }) => (
+            {cells.map(({ mode, label, value, spokenSuffix }) => (
               <Tap
                 key={mode}
-                // English abbreviates the direction, which a screen reader would spell out.
-                aria-label={english ? `${label} ${value}, ${fullDirection}` : `${label} ${value}`}
+                aria-label={`${label} ${value}${spokenSuffix}`}
                 onPress={() => openCompass(mode, live ? undefined : record.solarDate)}
-                className={`min-h-touch grow items-center py-1 ${stacked ? 'flex-row flex-wrap justify-between gap-x-2 px-3' : 'justify-center'}`}
+                className={`min-h-touch min-w-touch grow items-center py-1 ${stacked ? 'flex-row flex-wrap justify-between gap-x-2 px-3' : 'justify-center'}`}
               >
                 <Text variant="label" tone="soft">
                   {label}

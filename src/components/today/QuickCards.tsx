@@ -18,6 +18,8 @@ import { capitalised, type Wording } from '@/locales/wording';
 const FOLD_BELOW = 700;
 /** The longest activity name that a card has room for. */
 const LONGEST_NAME = 9;
+/** The content width, in standard-size points, that two English cards need. */
+const ENGLISH_PAIR_WIDTH = 350;
 
 function cardsOf(record: DayRecord, w: Wording): { label: string; value: string }[] {
   const t = todayMessages(w.language);
@@ -26,7 +28,10 @@ function cardsOf(record: DayRecord, w: Wording): { label: string; value: string 
   const [first = '', ...rest] = names;
   const named = first !== '' && first.length <= LONGEST_NAME;
   return [
-    { label: t(record.isLeapMonth ? 'card.leap' : 'card.lunar'), value: t('shortLunar', lunar) },
+    {
+      label: t(record.isLeapMonth ? 'card.leap' : 'card.lunar', lunar),
+      value: t('shortLunar', lunar),
+    },
     { label: t('card.pillars'), value: t('shortPillar', { pillar: w.pillar(record.dayGZ) }) },
     { label: t('card.wealth'), value: w.names.compassPoint[record.wealthDir] },
     {
@@ -47,11 +52,12 @@ interface Props {
 export function QuickCards({ date, live, onPickDate }: Props): ReactElement {
   const t = useMessages(todayMessages);
   const w = useWording();
-  const { scale, narrow, stacked } = useLayout();
+  const { contentWidth, scale, narrow, stacked } = useLayout();
   const folded = useWindowDimensions().height / scale < FOLD_BELOW || stacked;
   const [page, setPage] = useState(0);
   const cards = cardsOf(useDayRecord(live ? undefined : date), w);
-  const perPage = folded || narrow ? 1 : 2;
+  const fitsTwoCards = w.language === 'en' ? contentWidth / scale >= ENGLISH_PAIR_WIDTH : !narrow;
+  const perPage = fitsTwoCards && !folded ? 2 : 1;
   const pages = cards.length / perPage;
   const { month, day } = solarParts(date);
   const shortDate = t('shortDate', { month, day, name: w.month(month, 'short') });
