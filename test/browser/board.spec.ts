@@ -4,7 +4,7 @@ import {
   act,
   button,
   cards,
-  dropNextPostResponse,
+  dropNextResponse,
   field,
   newAccount,
   open,
@@ -69,7 +69,7 @@ test('a second post within a minute must wait, and its draft survives a restart'
 test('a post whose response is lost is confirmed without another tap', async ({ page, admin }) => {
   await open(page, '/board/compose');
   await signIn(page, await admin.addMember(newAccount()));
-  await dropNextPostResponse(page);
+  await dropNextResponse(page, 'createPost');
   await post(page, '只有一則');
   await expect(page.getByRole('status')).toHaveText(/已經發表，不用再送/);
   await expect(cards(page)).toHaveText([/只有一則/]);
@@ -82,7 +82,7 @@ test('a post whose response is lost is confirmed on reconnecting', async ({
 }) => {
   await open(page, '/board/compose');
   await signIn(page, await admin.addMember(newAccount()));
-  await dropNextPostResponse(page, () => context.setOffline(true));
+  await dropNextResponse(page, 'createPost', () => context.setOffline(true));
   await post(page, '只有一則');
   await expect(page.getByRole('alert')).toHaveText(/連不上伺服器/);
 
@@ -90,12 +90,28 @@ test('a post whose response is lost is confirmed on reconnecting', async ({
   await expect(page.getByRole('status')).toHaveText(/已經發表，不用再送/);
 });
 
+test('a comment whose response is lost is listed and leaves no draft', async ({ page, admin }) => {
+  const member = await admin.addMember(newAccount());
+  const postId = await admin.addPost(member, { title: '入宅', body: '辰時進門。' });
+  await open(page, `/board/${postId}`);
+  await tap(page, '登入後回應');
+  await signIn(page, member);
+  await dropNextResponse(page, 'documents:commit');
+
+  await field(page, '寫下您的回應').fill('謝謝分享。 ');
+  await tap(page, '送出回應');
+
+  await expect(cards(page).filter({ hasText: '謝謝分享' })).toHaveCount(1);
+  await expect(field(page, '寫下您的回應')).toHaveValue('');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('a retry after a lost response posts once when the lookup fails', async ({ page, admin }) => {
   const member = await admin.addMember(newAccount());
   await open(page, '/board/compose');
   await signIn(page, member);
   await page.route(/documents:batchGet/, (route) => route.abort());
-  await dropNextPostResponse(page);
+  await dropNextResponse(page, 'createPost');
   await post(page, '只有一則');
   await expect(page.getByRole('alert')).toHaveText(/連不上伺服器/);
 

@@ -58,10 +58,10 @@ export async function post(page, title, body = '辰時進門。') {
   await tap(page, '發表');
 }
 
-/** Lets the next post reach the server, runs `onStored`, then drops the response. */
-export function dropNextPostResponse(page, onStored = async () => {}) {
+/** Lets the next request to `endpoint` reach the server, runs `onStored`, then drops the response. */
+export function dropNextResponse(page, endpoint, onStored = async () => {}) {
   return page.route(
-    '**/createPost',
+    `**/${endpoint}*`,
     async (route) => {
       await route.fetch({ url: testUrlOf(route.request().url()) });
       await onStored();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { codeMailedTo, mailsTo } from '../emulator/support/backend';
-import { cards, dropNextPostResponse, field, newAccount, tap, test, text } from './boardFixtures';
+import { cards, dropNextResponse, field, newAccount, tap, test, text } from './boardFixtures';
 
 const POST_TITLE = '請教入厝的供品';
 const POST_BODY = '下個月搬新家，拜地基主要準備什麼？';
@@ -62,7 +62,7 @@ test('a new user signs up and posts once on an unreliable connection', async ({
   });
 
   await test.step('lose the connection after the server stores the post', async () => {
-    await dropNextPostResponse(page, () => context.setOffline(true));
+    await dropNextResponse(page, 'createPost', () => context.setOffline(true));
     await Promise.all([
       page.waitForEvent('requestfailed', (request) => request.url().endsWith('/createPost')),
       tap(page, '發表'),

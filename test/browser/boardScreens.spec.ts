@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { isForBackend } from '../emulator/support/backend';
 import { auditScreen } from '../support/auditScreen';
 import { waitForText } from '../support/routes';
-import { dropNextPostResponse, newAccount, open, post, signIn, tap, test } from './boardFixtures';
+import { dropNextResponse, newAccount, open, post, signIn, tap, test } from './boardFixtures';
 
 const POST = {
   title: '入宅那天的流程，整理給大家參考',
@@ -68,7 +68,7 @@ test('the sign-up form passes the screen audit', async ({ page }) => {
 
 test('the notice of a recovered post passes the screen audit', async ({ page, admin }) => {
   await signInWithPost(page, admin);
-  await dropNextPostResponse(page);
+  await dropNextResponse(page, 'createPost');
   await post(page, '請教入厝的供品');
   await waitForText(page, '已經發表');
   expect(await auditScreen(page)).toEqual({});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Footnote, RowGroup, Section, Skeleton, Text } from '@/components/ui';
-import { refetchComments, useComments } from '@/hooks/board/useComments';
+import { refetchComments, useComments, useOnDraftCommentListed } from '@/hooks/board/useComments';
 import { useDraftForm } from '@/hooks/board/useDraftForm';
 import { useMember } from '@/hooks/board/useMember';
 import { useUnblocked } from '@/hooks/board/useUnblocked';
@@ -15,15 +15,21 @@ import { FormField } from './FormField';
 import { MoreButton } from './PostCard';
 import { ReadFailed, WriteButton } from './Problem';
 
-function CommentForm({ postId }: { postId: string }): ReactElement {
+function CommentForm({ postId, comments }: { postId: string; comments?: Comment[] }): ReactElement {
   const t = useMessages(boardMessages);
   const step = missingStep(useMember());
-  const { control, status, submit } = useDraftForm({
+  const { control, status, submit, discard, clearFailure } = useDraftForm({
     key: postId,
     schema: commentForm,
     blank: { comment: '' },
     send: ({ comments }, { comment }, id) => comments.create({ id, postId, body: comment }),
     onSent: () => refetchComments(postId),
+    onNoResponse: () => void refetchComments(postId),
+  });
+
+  useOnDraftCommentListed(postId, comments, () => {
+    discard();
+    if (status.failure) clearFailure();
   });
 
   if (step) {
@@ -70,7 +76,7 @@ export function Comments({ post }: { post: Post }): ReactElement {
   const comments = useUnblocked(items);
   return (
     <Section title={t('comments.title')}>
-      {post.status === 'visible' && <CommentForm postId={post.id} />}
+      {post.status === 'visible' && <CommentForm postId={post.id} comments={items} />}
       {failure && <ReadFailed {...list} failure={failure} />}
       {!items && !failure && <Skeleton />}
       {items && comments.length === 0 && !more && <Footnote>{t('comments.none')}</Footnote>}

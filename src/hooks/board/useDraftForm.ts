@@ -21,6 +21,7 @@ interface DraftForm<Fields extends Record<string, string>> {
   status: WriteStatus;
   submit: () => void;
   discard: () => void;
+  clearFailure: () => void;
 }
 
 /** A form whose text is saved as it is typed, and let go only once the server has it. */
@@ -48,7 +49,7 @@ export function useDraftForm<Fields extends Record<string, string>, Result>(
     reset(blank);
   }
 
-  const { run, ...status } = useWrite(
+  const { run, clearFailure, ...status } = useWrite(
     async (client, fields: Fields) => {
       const typed = JSON.stringify(readDraft(key).fields);
       const result = await send(client, fields, await sendingId(key));
@@ -66,5 +67,11 @@ export function useDraftForm<Fields extends Record<string, string>, Result>(
     },
   );
 
-  return { control, status, discard, submit: () => void handleSubmit((fields) => run(fields))() };
+  return {
+    control,
+    status,
+    discard,
+    clearFailure,
+    submit: () => void handleSubmit((fields) => run(fields))(),
+  };
 }

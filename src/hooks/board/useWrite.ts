@@ -23,6 +23,7 @@ export interface WriteStatus {
 
 export interface Write<Input> extends WriteStatus {
   run: (input: Input) => void;
+  clearFailure: () => void;
 }
 
 interface Options<Result> {
@@ -38,7 +39,7 @@ export function useWrite<Input = void, Result = void>(
 ): Write<Input> {
   const { write } = useServer();
   const [waitSeconds, startWait] = useCountdown();
-  const { mutate, isPending, isSuccess, error } = useMutation(
+  const { mutate, reset, isPending, isSuccess, error } = useMutation(
     {
       mutationFn: (input: Input) => write((client) => request(client, input)),
       onSuccess: (result) => {
@@ -56,5 +57,12 @@ export function useWrite<Input = void, Result = void>(
     queries,
   );
   const failure = error?.waitSeconds && waitSeconds === 0 ? undefined : error?.code;
-  return { run: mutate, isBusy: isPending, isDone: isSuccess, failure, waitSeconds };
+  return {
+    run: mutate,
+    clearFailure: reset,
+    isBusy: isPending,
+    isDone: isSuccess,
+    failure,
+    waitSeconds,
+  };
 }
