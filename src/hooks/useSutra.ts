@@ -1,7 +1,19 @@
 import { useMemo } from 'react';
 import type { Script, ShelfEntry, Sutra, Typeface } from '@/lib/sutras';
-import { loadTypeface } from '@/services/sutras';
-import { lazy, useLazy } from './useLazy';
+import { loadTypeface, shelf } from '@/services/sutras';
+import { lazy, useLazy, type Lazy } from './useLazy';
+import { usePreload } from './usePreload';
+
+const sourceCache: Record<string, Lazy<Sutra>> = {};
+
+function getSutraSource(entry: ShelfEntry, script: Script, typeface: Typeface): Lazy<Sutra> {
+  const cacheKey = `${entry.id} ${script}`;
+  sourceCache[cacheKey] ??= lazy(async () => {
+    const [text] = await Promise.all([entry.load(), loadTypeface(script, typeface)]);
+    return text.default;
+  });
+  return sourceCache[cacheKey];
+}
 
 /** A text, once both it and the fonts that set it have loaded. */
 export function useSutra(
@@ -9,13 +21,15 @@ export function useSutra(
   script: Script,
   typeface: Typeface,
 ): ReturnType<typeof useLazy<Sutra>> {
-  const source = useMemo(
-    () =>
-      lazy(async () => {
-        const [text] = await Promise.all([entry.load(), loadTypeface(script, typeface)]);
-        return text.default;
-      }),
-    [entry, script, typeface],
-  );
-  return useLazy(source);
+  return useLazy(getSutraSource(entry, script, typeface));
+}
+
+/** Has the texts and fonts ready when one is chosen. The reader retries, and shows any failure. */
+export function useSutraPreload(script: Script): void {
+  const loaders = useMemo(() => {
+    if (shelf.shortfall) return [];
+    const typeface = shelf.typefaces[script];
+    return shelf.entries.map((entry) => getSutraSource(entry, script, typeface).getState().load);
+  }, [script]);
+  usePreload(loaders);
 }

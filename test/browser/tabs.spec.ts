@@ -6,10 +6,10 @@ function selectTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
-/** The converter is the last route to be prerendered. */
+/** The advanced search is the last route to be prerendered. */
 async function openTodayAndWaitForPrerender(page: Page) {
   await openApp(page, '/', { stored: createFamilyStores(10) });
-  await page.getByText('國曆轉農曆').waitFor({ state: 'attached' });
+  await page.getByText('大小月').waitFor({ state: 'attached' });
 }
 
 test('the Tab key never focuses a control of an inactive tab', async ({ page }) => {

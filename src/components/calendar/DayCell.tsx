@@ -54,6 +54,7 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
   const t = calendarMessages(w.language);
   const { label, full, notable } = labelOf(dayRecord(date), w);
   const deity = deitiesOn(date).find(({ major }) => major);
+  const hasMarks = marked && inMonth && (isFastDay || deity !== undefined);
   const toneOf = (stressed: boolean, plain: ColourName): ColourName => {
     if (selected) return 'onAccent';
     if (!inMonth) return 'faint';
@@ -96,15 +97,15 @@ export const DayCell = memo(function DayCell(props: Props): ReactElement {
         tone={toneOf(notable, 'soft')}
         bold={notable && inMonth && w.language !== 'en'}
         allowFontScaling={false}
-        className="-mx-1 text-center"
+        className={`-mx-1 text-center ${marked && !hasMarks ? 'mb-3' : ''}`}
         style={{ fontSize: TYPE.caption.size * labelScale, lineHeight: 16 * labelScale }}
       >
         {label.replace(' ', '\n')}
       </Text>
-      {marked && (
+      {hasMarks && (
         <View className="h-3 flex-row items-center gap-1.5">
-          {inMonth && isFastDay && <FastMark inverse={selected} />}
-          {inMonth && deity && <DeityMark inverse={selected} />}
+          {isFastDay && <FastMark inverse={selected} />}
+          {deity && <DeityMark inverse={selected} />}
         </View>
       )}
     </Tap>

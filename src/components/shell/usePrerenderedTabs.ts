@@ -4,7 +4,8 @@ import { FortuneScreen } from '@/components/fortune/screens';
 import { CompassScreen } from '@/components/lazyScreens';
 import { usePreload } from '@/hooks/usePreload';
 
-const PRERENDER_ORDER = ['index', 'dates', 'compass', 'fortune', 'more', 'search', 'convert'];
+/** The converter is left out, because it starts on the date at which it mounts. */
+const PRERENDER_ORDER = ['index', 'dates', 'compass', 'fortune', 'more', 'search'];
 
 /** True once every tab's code has loaded. The compass, the slowest to evaluate, goes first. */
 function useIsTabCodeLoaded(): boolean {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Screen } from '@/components/ui';
+import { Deferred, Screen } from '@/components/ui';
 import { SIZES } from '@/constants/tokens';
 import { useReaderJumps } from '@/hooks/useReaderJumps';
 import { useReadingChoices } from '@/hooks/useReading';
@@ -29,6 +29,13 @@ interface Props {
   typeface: Typeface;
 }
 
+/** Separate from `Reader`, because each of these effects causes another render. */
+function ReaderEffects({ id }: Pick<ShelfEntry, 'id'>): null {
+  useFocusEffect(holdScreenAwake);
+  useEffect(() => noteOpened(id), [id]);
+  return null;
+}
+
 export function Reader({ entry, sutra, typeface }: Props): ReactElement {
   const { id } = entry;
   const window = useWindowDimensions();
@@ -52,9 +59,6 @@ export function Reader({ entry, sutra, typeface }: Props): ReactElement {
     (): Page => ({ sutra, script, typeface, width, highlight, onTap }),
     [sutra, script, typeface, width, highlight, onTap],
   );
-
-  useFocusEffect(holdScreenAwake);
-  useEffect(() => noteOpened(id), [id]);
 
   const closeSheet = (): void => setSheet(undefined);
   function choose(span: Span): void {
@@ -113,6 +117,9 @@ export function Reader({ entry, sutra, typeface }: Props): ReactElement {
           onClose={closeSheet}
         />
       )}
+      <Deferred>
+        <ReaderEffects id={id} />
+      </Deferred>
     </Screen>
   );
 }

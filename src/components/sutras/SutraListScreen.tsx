@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Card, Footnote, ListRow, Screen, Segmented, Skeleton } from '@/components/ui';
 import { useMessages } from '@/hooks/useMessages';
 import { useLastRead, useReadingChoices, useReadingLoaded } from '@/hooks/useReading';
+import { useSutraPreload } from '@/hooks/useSutra';
 import { scriptFor, SCRIPTS } from '@/lib/sutras';
 import { sutrasMessages } from '@/locales/sutras';
 import { useLanguage } from '@/providers/LanguageProvider';
-import { loadTypeface, shelf } from '@/services/sutras';
+import { shelf } from '@/services/sutras';
 import { changeReading } from '@/stores/reading';
 import { MissingTexts } from './MissingTexts';
 import { SutraRow } from './SutraRow';
@@ -28,12 +29,7 @@ export function SutraListScreen(): ReactElement {
   const t = useMessages(sutrasMessages);
   const isLoaded = useReadingLoaded();
   const last = useLastRead();
-  const { script } = useReadingChoices();
-
-  // Ready by the time a text is chosen. The reader asks again, and shows any failure.
-  useEffect(() => {
-    if (!shelf.shortfall) loadTypeface(script, shelf.typefaces[script]).catch(() => {});
-  }, [script]);
+  useSutraPreload(useReadingChoices().script);
 
   if (shelf.shortfall) return <MissingTexts shortfall={shelf.shortfall} />;
   return (

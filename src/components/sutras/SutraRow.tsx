@@ -9,6 +9,9 @@ import type { ShelfEntry } from '@/lib/sutras';
 import { sutrasMessages } from '@/locales/sutras';
 import { ReadingProgress } from './ReadingProgress';
 
+/** At module level, because the first use of Intl takes about 10 ms, which a preload absorbs. */
+const COUNT_FORMAT = new Intl.NumberFormat('en');
+
 export const SutraRow = memo(function SutraRow({ entry }: { entry: ShelfEntry }): ReactElement {
   const { id, characters } = entry;
   const t = useMessages(sutrasMessages);
@@ -26,7 +29,7 @@ export const SutraRow = memo(function SutraRow({ entry }: { entry: ShelfEntry })
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
             <Text variant="label" tone="faint">
-              {t('list.characters', { length: characters.toLocaleString('en') })}
+              {t('list.characters', { length: COUNT_FORMAT.format(characters) })}
             </Text>
             {count > 0 && <Tag tone="accent" label={t('recited', { count })} />}
             {isStarted && <ReadingProgress entry={entry} />}

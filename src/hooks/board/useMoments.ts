@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { useStore } from 'zustand';
+import { addDays, solarParts, wallClockParts } from '@/lib/calendar';
 import { boardMessages } from '@/locales/board';
 import { formatsMessages } from '@/locales/formats';
 import { clockStore } from '@/stores/clock';
@@ -18,21 +19,23 @@ export function useMoments(): Moments {
   const formats = useMessages(formatsMessages);
   const wording = useWording();
   const { now: wallClock, zone } = useStore(clockStore);
-  const now = DateTime.fromISO(wallClock, { zone });
+  const today = wallClockParts(wallClock).date;
 
   const dayAndTime: Moments['dayAndTime'] = (instant) => {
     const then = DateTime.fromMillis(instant, { zone }) as DateTime<true>;
     const date = then.toISODate();
     const time = wording.time(then.toISOTime());
-    if (then.hasSame(now, 'day')) return { day: formats('today'), time };
-    if (then.hasSame(now.minus({ days: 1 }), 'day')) return { day: formats('yesterday'), time };
+    if (date === today) return { day: formats('today'), time };
+    if (date === addDays(today, -1)) return { day: formats('yesterday'), time };
     return {
-      day: then.year === now.year ? wording.monthDay(date) : wording.date(date, 'short'),
+      day:
+        then.year === solarParts(today).year ? wording.monthDay(date) : wording.date(date, 'short'),
       time,
     };
   };
 
   const age: Moments['age'] = (instant) => {
+    const now = DateTime.fromISO(wallClock, { zone });
     const minutes = Math.round((now.toMillis() - instant) / 60_000);
     if (minutes < 1) return t('age.now');
     if (minutes < 60) return t('age.minutes', { minutes });

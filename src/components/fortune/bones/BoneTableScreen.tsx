@@ -18,6 +18,7 @@ import { Verse } from '../Verse';
 import { weighingName, weightName } from './weightWording';
 
 const ROWS_IN_VIEW = 4;
+const CHIPS_IN_VIEW = 5;
 
 /** The reader's name on their row; with the hour unknown, on each row that it could be. */
 function markOn(qian: number, reader: BirthProfile, w: Wording): string | undefined {
@@ -82,6 +83,7 @@ function BoneTable({ first, everyone, opensAtReader }: Props): ReactElement {
     >
       {[...everyone]
         .sort((a, b) => Number(b === first) - Number(a === first))
+        .slice(0, whole ? undefined : CHIPS_IN_VIEW)
         .map((person) => (
           <Chip
             key={person.id}

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Deferred } from '@/components/ui';
 import { useMemberRefresh } from '@/hooks/board/useAccount';
 import { useUnconfirmedPostCheck } from '@/hooks/board/usePostRecovery';
 import { blockedStore } from '@/stores/board/blocked';
@@ -12,8 +13,19 @@ export async function loadSaved(): Promise<void> {
   await Promise.all(stores.map((store) => store.load()));
 }
 
-export function Session({ children }: PropsWithChildren): ReactNode {
+function SessionChecks(): null {
   useMemberRefresh();
   useUnconfirmedPostCheck();
-  return children;
+  return null;
+}
+
+export function Session({ children }: PropsWithChildren): ReactElement {
+  return (
+    <>
+      {children}
+      <Deferred>
+        <SessionChecks />
+      </Deferred>
+    </>
+  );
 }
