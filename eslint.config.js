@@ -26,7 +26,16 @@ const imports = (files, ...patterns) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'assets/generated/', '**/*-env.d.ts'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '**/.cache/',
+      'assets/generated/',
+      'test-results/',
+      '**/*-env.d.ts',
+    ],
+  },
   expo,
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
