@@ -4,15 +4,20 @@ import { loadTypeface, shelf } from '@/services/sutras';
 import { lazy, useLazy, type Lazy } from './useLazy';
 import { usePreload } from './usePreload';
 
-const sourceCache: Record<string, Lazy<Sutra>> = {};
+const sourceCache: Record<Script, Map<ShelfEntry, Lazy<Sutra>>> = {
+  Hant: new Map(),
+  Hans: new Map(),
+};
 
 function getSutraSource(entry: ShelfEntry, script: Script, typeface: Typeface): Lazy<Sutra> {
-  const cacheKey = `${entry.id} ${script}`;
-  sourceCache[cacheKey] ??= lazy(async () => {
+  const cachedSource = sourceCache[script].get(entry);
+  if (cachedSource) return cachedSource;
+  const source = lazy(async () => {
     const [text] = await Promise.all([entry.load(), loadTypeface(script, typeface)]);
     return text.default;
   });
-  return sourceCache[cacheKey];
+  sourceCache[script].set(entry, source);
+  return source;
 }
 
 /** A text, once both it and the fonts that set it have loaded. */
