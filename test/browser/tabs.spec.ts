@@ -63,3 +63,16 @@ test('a tab whose preload failed loads when it is selected', async ({ page }) =>
 
   await expect(page.getByRole('radio', { name: '財神' })).toBeChecked();
 });
+
+test('returning to a view scrolls its segment back into sight', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/dates', { textSize: 'largest' });
+  await page.getByRole('radio', { name: '農曆換算' }).click();
+  await page.waitForURL('/convert');
+
+  await page.getByRole('radio', { name: '找吉日' }).click();
+
+  await expect(page.getByRole('radio', { name: '找吉日', checked: true })).toBeInViewport({
+    ratio: 0.9,
+  });
+});

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tap } from './Tap';
@@ -50,6 +51,7 @@ export function Segmented<Value extends string>(choice: Choice<Value>): ReactEle
 
 /** Stays on one row and scrolls. For the navigation at the top of a screen. */
 export function ScrollingSegmented<Value extends string>(choice: Choice<Value>): ReactElement {
+  const navigation = useNavigation();
   const track = useRef<ScrollView>(null);
   const widths = useRef({ content: 0, frame: 0 });
   const selectedIndex = choice.options.findIndex((option) => option.value === choice.value);
@@ -63,6 +65,11 @@ export function ScrollingSegmented<Value extends string>(choice: Choice<Value>):
   }, [progress]);
 
   useEffect(() => scrollToSelection(), [scrollToSelection]);
+  // An option that leads to another screen leaves this one scrolled away from its selection.
+  useEffect(
+    () => navigation.addListener('focus', scrollToSelection),
+    [navigation, scrollToSelection],
+  );
 
   return (
     <View className="overflow-hidden rounded-full bg-well">
