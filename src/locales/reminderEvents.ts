@@ -1,7 +1,7 @@
-import { addMonths, daysBetween, wallClockParts, type IsoDate } from '@/lib/calendar';
+import { addMonths, daysBetween, type IsoDate } from '@/lib/calendar';
 import type { CalendarEvent } from '@/lib/exports/calendarFile';
 import type { Language } from '@/lib/language';
-import { occasionsFrom, reminderId, type Observances } from '@/lib/reminders';
+import { getAlarmMinutes, occasionsFrom, reminderId, type Observances } from '@/lib/reminders';
 import { reminderNoticesMessages } from './reminderNotices';
 import { reasonsLine } from './reminderWording';
 import { WORDING } from './wording';
@@ -15,8 +15,6 @@ export function reminderEvents(
   language: Language,
 ): CalendarEvent[] {
   const t = reminderNoticesMessages(language);
-  const { time, dayBefore } = observances.reminders;
-  const { hour, minute } = wallClockParts(`${today}T${time}`);
   const days = daysBetween(today, addMonths(today, 12 * EXPORTED_YEARS));
   return occasionsFrom(observances, today, days).map((occasion) => ({
     id: reminderId(occasion.date),
@@ -25,6 +23,6 @@ export function reminderEvents(
       reasons: reasonsLine(occasion, language),
       lunar: WORDING[language].lunarDate(occasion.lunar),
     }),
-    alarmMinutes: (dayBefore ? hour - 24 : hour) * 60 + minute,
+    alarmMinutes: getAlarmMinutes(observances.reminders),
   }));
 }

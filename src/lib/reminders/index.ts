@@ -1,3 +1,4 @@
+export * from './alarm';
 export * from './fastDays';
 export * from './instant';
 export * from './occasions';

@@ -4,6 +4,7 @@ import { Deferred, ListRow, RowGroup } from '@/components/ui';
 import type { Conversion } from '@/hooks/useConverter';
 import { useMessages } from '@/hooks/useMessages';
 import { useToday } from '@/hooks/useNow';
+import { useObservances } from '@/hooks/useReminders';
 import { nearestSupported, type IsoDate, type LunarDate } from '@/lib/calendar';
 import { anniversariesOf } from '@/lib/search';
 import { convertMessages } from '@/locales/convert';
@@ -25,13 +26,23 @@ export function ConversionResult({ lunar, date, conversion }: Props): ReactEleme
   const anniversaries = anniversariesOf(lunar, nearestSupported(useToday()));
   const isRecurring = anniversaries.length > 0;
   const yearlyDate = { lunarMonth: lunar.month, lunarDay: lunar.day };
+  const { custom } = useObservances().reminders;
+  const savedLabels = custom
+    .filter(({ lunarMonth, lunarDay }) => lunarMonth === lunar.month && lunarDay === lunar.day)
+    .map(({ label }) => label);
 
   return (
     <>
       <RowGroup>
         {date ? <Converted date={date} conversion={conversion} /> : null}
-        {isRecurring && <ReminderRows date={yearlyDate} />}
-        {isRecurring && <CalendarExportRow lunar={lunar} anniversaries={anniversaries} />}
+        {isRecurring && <ReminderRows date={yearlyDate} savedLabels={savedLabels} />}
+        {isRecurring && (
+          <CalendarExportRow
+            savedLabels={savedLabels}
+            lunar={lunar}
+            anniversaries={anniversaries}
+          />
+        )}
         {date ? (
           <ListRow icon="book-outline" label={t('openDay')} onPress={() => openDay(date)} />
         ) : null}

@@ -28,16 +28,19 @@ function useDeliveryWarning(): string | undefined {
 }
 
 /** Offers a yearly reminder for `date`, and lists those that are already saved for it. */
-export function ReminderRows({ date }: { date: YearlyDate }): ReactElement {
+export function ReminderRows({
+  date,
+  savedLabels,
+}: {
+  date: YearlyDate;
+  savedLabels: string[];
+}): ReactElement {
   const t = useMessages(convertMessages);
   const w = useWording();
   const { custom } = useObservances().reminders;
   const deliveryWarning = useDeliveryWarning();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isFull = custom.length >= MOST_CUSTOM_DATES;
-  const savedLabels = custom
-    .filter((saved) => saved.lunarMonth === date.lunarMonth && saved.lunarDay === date.lunarDay)
-    .map(({ label }) => label);
   usePreload(PRELOADERS);
 
   return (
