@@ -54,8 +54,13 @@ export function removeMember(id: string): void {
   changeMembers((members) => members.filter((member) => member.id !== id));
 }
 
+/** Includes an excluded member of `sign` again if there is one, which keeps its role. */
 export function addSignMember(sign: Sign): void {
-  changeMembers((members) => [...members, newSignMember(sign, members)]);
+  const excludedMember = finderStore
+    .getState()
+    .value.members.find((member) => member.sign === sign && member.isExcluded);
+  if (excludedMember) updateMember(excludedMember.id, { isExcluded: false });
+  else changeMembers((members) => [...members, newSignMember(sign, members)]);
 }
 
 export function removeSignMembers(sign: Sign): void {

@@ -181,7 +181,7 @@ test('each search by range gives a table that can be narrowed and saved', async 
     await chooseSearch(page, name);
     await expect(dates(page).first()).toContainText(firstRow);
   }
-  const rows = parse(await download(page, '存成CSV'), { bom: true });
+  const rows = parse(await download(page, '存成表格'), { bom: true });
   expect([rows.length, rows[1]]).toEqual([367, ['2024-02-10', '星期六', '狗', '7、67', '正南']]);
   await pick(page, '沖生肖', '馬');
   await expect(heading(page, '共30天')).toBeVisible();
@@ -207,7 +207,7 @@ test('Back returns to a row far down a long table', async ({ page }) => {
 test('a birth typed once serves each search by birth, and a name stays text', async ({ page }) => {
   await openApp(page, '/search', { stored });
   await chooseSearch(page, '命卦');
-  const saved = await download(page, '存成CSV');
+  const saved = await download(page, '存成表格');
   expect(parse(saved, { bom: true }).slice(0, 2)).toEqual([
     ['項目', "'=1+1"],
     ['命卦', '坎命'],
@@ -264,7 +264,7 @@ test('the sign sheet with a repeated sign passes the screen audit', async ({ pag
   await button(page, '加入生肖').click();
   for (const sign of ['雞', '猴', '龍']) await checkbox(page, sign).click();
   await button(page, '有家人同生肖？').click();
-  await button(page, '再一位屬雞').click();
+  await button(page, '再加一位屬雞的').click();
   await expect(checkbox(page, '雞 ×2')).toBeChecked();
   expect(await auditScreen(page)).toEqual({});
 });

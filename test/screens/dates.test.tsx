@@ -56,7 +56,7 @@ describe('relatives known by their sign', () => {
     await renderApp('/dates');
     await press('加入生肖');
     await press('有家人同生肖？');
-    await press('再一位屬馬');
+    await press('再加一位屬馬的');
     await press('完成');
     expect(screen.getByRole('checkbox', { name: '屬馬（2）' })).toBeChecked();
   });
@@ -74,6 +74,22 @@ describe('relatives known by their sign', () => {
     await press('屬馬', 'checkbox');
     expect(screen.getByRole('checkbox', { name: '屬馬' })).not.toBeChecked();
     expect(screen.queryByText(/天有警示/)).toBeNull();
+  });
+
+  it('shows a sign that is unticked in the finder as unticked in the sheet', async () => {
+    await renderApp('/dates');
+    await press('屬馬', 'checkbox');
+    await press('加入生肖');
+    expect(screen.getByRole('checkbox', { name: '馬' })).not.toBeChecked();
+  });
+
+  it('includes an unticked sign again when it is ticked in the sheet', async () => {
+    await renderApp('/dates');
+    await press('屬馬', 'checkbox');
+    await press('加入生肖');
+    await press('馬', 'checkbox');
+    await press('完成');
+    expect(screen.getByRole('checkbox', { name: /^屬馬/ })).toBeChecked();
   });
 
   it('keeps the role of a sign that is unticked and ticked again', async () => {
@@ -103,6 +119,21 @@ describe('sharing on a phone', () => {
     expect(convertIcsCalendar(undefined, text).events).toMatchObject([{ summary: '宜嫁娶' }]);
   });
 
+  it('gives the converter’s calendar events the saved reminder’s name and alarm', async () => {
+    await renderApp('/convert');
+    await press('每年農曆這天提醒我');
+    fireEvent.changeText(await screen.findByLabelText('名稱'), '阿公');
+    await press('儲存');
+
+    await press('把十年的日期加入行事曆');
+
+    const { text } = await sharedFile();
+    expect(convertIcsCalendar(undefined, text).events[0]).toMatchObject({
+      summary: '阿公 · 農曆臘月初一',
+      alarms: [{ trigger: { value: { hours: 7 } } }],
+    });
+  });
+
   it('shares a day from its page', async () => {
     await renderApp('/day/2024-02-11');
     await press('以文字分享');
@@ -114,10 +145,10 @@ describe('sharing on a phone', () => {
   it('says when a table could not be shared, and tries again', async () => {
     jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No space left'));
     await renderApp('/search');
-    await press('存成CSV');
+    await press('存成表格');
     expect(screen.getByText('沒有分享成功，請再試一次。')).toBeOnTheScreen();
 
-    await press('存成CSV');
+    await press('存成表格');
     expect(screen.queryByText('沒有分享成功，請再試一次。')).toBeNull();
     expect(parse((await sharedFile()).text, { bom: true })).toHaveLength(91);
   });

@@ -46,7 +46,7 @@ export function FamilySignsSheet({ onClose }: { onClose: () => void }): ReactEle
   const w = useWording();
   const { members } = useSaved(finderStore).value;
   const countMembers = (sign: Sign): number =>
-    members.filter((member) => member.sign === sign).length;
+    members.filter((member) => member.sign === sign && !member.isExcluded).length;
 
   function renderChip(sign: Sign): ReactElement {
     const memberCount = countMembers(sign);

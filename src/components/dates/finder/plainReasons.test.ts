@@ -35,10 +35,18 @@ it('lists a flagged clash before milder cautions', () => {
     merits: [],
     cautions: [
       '⚠ Unlucky for Wen, by zodiac sign',
-      'Some avoid this date: lunar day 5, 14 or 23',
+      'Caution: custom avoids lunar days 5, 14 and 23',
       'A slightly poor zodiac match for the Horse',
     ],
   });
+});
+
+it('gives a clashed person no milder verdict as well', () => {
+  const { cautions } = formatInEnglish([
+    { kind: 'relation', relation: '刑', people: [WEN], points: -1 },
+    { kind: 'clash', direct: false, people: [WEN], points: 0, flag: true },
+  ]);
+  expect(cautions).toEqual(['⚠ Unlucky for Wen, by zodiac sign']);
 });
 
 it('names the clashed sign when nobody was checked', () => {

@@ -41,6 +41,16 @@ function formatReason(reason: Reason, group: Reason[], w: Wording): string {
   }
 }
 
+/** A mild mismatch beside a clash would play the clash down, so clashed people are left out of it. */
+function omitClashedFromRelations(reasons: Reason[]): Reason[] {
+  const clashedPeople = reasons.flatMap((reason) => (reason.kind === 'clash' ? reason.people : []));
+  return reasons.flatMap((reason): Reason[] => {
+    if (reason.kind !== 'relation') return [reason];
+    const people = reason.people.filter((person) => !clashedPeople.includes(person));
+    return people.length > 0 ? [{ ...reason, people }] : [];
+  });
+}
+
 function formatGroup(group: Reason[], w: Wording): string[] {
   const sentences = group.map(
     (reason) => (reason.flag ? '⚠ ' : '') + formatReason(reason, group, w),
@@ -56,7 +66,7 @@ export function formatPlainReasons(
 ): Record<'merits' | 'cautions', string[]> {
   const t = finderMessages(w.language);
   const { warnings, brief } = sortedReasons(candidate);
-  const reasons = [...warnings, ...brief];
+  const reasons = omitClashedFromRelations([...warnings, ...brief]);
   const merits = formatGroup(reasons.filter(isMerit), w);
   const cautions = formatGroup(
     reasons.filter((reason) => !isMerit(reason)),
