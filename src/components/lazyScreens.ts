@@ -32,3 +32,9 @@ export const PrivacyScreen = lazyScreen(() =>
 export const BackupScreen = lazyScreen(() =>
   import('./backup/BackupScreen').then((module) => module.BackupScreen),
 );
+export const DayScreen = lazyScreen(() =>
+  import('./day/DayScreen').then((module) => module.DayScreen),
+);
+export const MonthScreen = lazyScreen(() =>
+  import('./month/MonthScreen').then((module) => module.MonthScreen),
+);

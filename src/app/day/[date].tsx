@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DayScreen } from '@/components/day/DayScreen';
+import { DayScreen } from '@/components/lazyScreens';
 import { BadLink } from '@/components/shell/BadLink';
 import { parseDayParam } from '@/lib/calendar/routeParams';
 import { attempt } from '@/lib/errors';

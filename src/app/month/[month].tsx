@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MonthScreen } from '@/components/month/MonthScreen';
+import { MonthScreen } from '@/components/lazyScreens';
 import { BadLink } from '@/components/shell/BadLink';
 import { parseMonthParam } from '@/lib/calendar/routeParams';
 import { attempt } from '@/lib/errors';

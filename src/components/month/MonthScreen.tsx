@@ -5,7 +5,7 @@ import { DateTitle } from '@/components/calendar/DateTitle';
 import { DeityMark, FastMark } from '@/components/calendar/DayCell';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { MonthStepper } from '@/components/calendar/MonthStepper';
-import { Card, Chip, Divider, Screen, Text } from '@/components/ui';
+import { Card, Chip, Deferred, Divider, Screen, Text } from '@/components/ui';
 import { useFastDays } from '@/hooks/useFastDays';
 import { useLayout } from '@/hooks/useLayout';
 import { useMessages } from '@/hooks/useMessages';
@@ -108,7 +108,9 @@ export function MonthScreen({ first }: { first: IsoDate }): ReactElement {
           </Key>
         </View>
       </Card>
-      <DayPreview date={selected} />
+      <Deferred>
+        <DayPreview date={selected} />
+      </Deferred>
     </Screen>
   );
 }

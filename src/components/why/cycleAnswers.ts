@@ -1,5 +1,6 @@
 import { pathLine } from '@/components/almanac/phrases';
-import { mansionOf, officerOf, pathOf, pengzuOf, spiritsOf } from '@/lib/almanac';
+import { mansionOf, officerOf, pathOf, pengzuOf } from '@/lib/almanac';
+import { spiritsOf } from '@/lib/almanac/daySpirits';
 import { BRANCHES, hourPillar, nayinOf, type Branch } from '@/lib/calendar';
 import type { Answer, Answers, Asking, CycleTopic } from './topics';
 

@@ -1,3 +1,4 @@
+// Not exported from the index, which keeps the table out of the start-up script.
 import { DAY_SPIRITS, type DaySpirit } from '@/data/generated/daySpirits';
 import { cellIndex } from './activities';
 import type { DayRecord } from './record';

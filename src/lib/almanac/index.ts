@@ -1,6 +1,5 @@
 export * from './activities';
 export * from './cautions';
-export * from './daySpirits';
 export * from './deities';
 export * from './directions';
 export * from './festivals';

@@ -16,8 +16,8 @@ import {
   officerOf,
   pathOf,
   pengzuOf,
-  spiritsOf,
 } from '.';
+import { spiritsOf } from './daySpirits';
 
 const year2027 = range(0, 365).map((day) => dayRecord(addDays('2027-01-01', day)));
 const daysOf2027 = (test) => year2027.filter(test).map(({ solarDate }) => solarDate.slice(5));
