@@ -16,6 +16,8 @@ import { PostCard } from './PostCard';
 import { ReadFailed, WriteButton } from './Problem';
 
 const CARDS_IN_VIEW = 5;
+/** Fills a small phone. On a taller one, the rest follow in the list's next batch. */
+const CARDS_IN_FIRST_PAINT = 3;
 
 interface Props {
   name: ListName;
@@ -53,7 +55,7 @@ export function PostList({ name, list, header, footer }: Props): ReactElement {
         ref={scroller}
         data={posts}
         renderItem={({ item }) => <PostCard post={item} onMore={setMenuFor} />}
-        initialNumToRender={CARDS_IN_VIEW}
+        initialNumToRender={CARDS_IN_FIRST_PAINT}
         maxToRenderPerBatch={CARDS_IN_VIEW}
         contentContainerStyle={[page, { gap: 8 }]}
         onEndReached={more?.failure ? undefined : more?.load}
